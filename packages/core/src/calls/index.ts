@@ -1,0 +1,5 @@
+export * from './define';
+export * from './fields';
+export * from './limits';
+export * from './live';
+export * from './refusal';

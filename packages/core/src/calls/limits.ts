@@ -1,0 +1,19 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  orderLines: 2_000,
+  unitsPerLine: 100_000,
+  stockUnits: 1_000_000_000,
+  /** Leaves room to add up thousands of the largest amounts and stay an exact JavaScript integer. */
+  amountCents: 999_999_999_999,
+  optionsPerProduct: 3,
+  variantsPerProduct: 100,
+  photosPerProduct: 8,
+  photoBytes: 15 * MEGABYTE,
+  photoPixels: 50_000_000,
+  fileBytes: 20 * MEGABYTE,
+  fileRows: 50_000,
+  importRows: 2_000,
+  pageRows: 200,
+  bodyBytes: MEGABYTE,
+} as const;

@@ -1,0 +1,44 @@
+import type { z } from 'zod';
+import { accountCalls } from './accounts/index';
+import { catalogCalls } from './catalog/index';
+import { importCalls } from './imports/index';
+import { notificationCalls } from './notifications/index';
+import { orderCalls } from './orders/index';
+import { photoCalls } from './photos/index';
+import { refundCalls } from './refunds/index';
+import { reportCalls } from './reports/index';
+import { shopperCalls } from './shopper/index';
+import { stockCalls } from './stock/index';
+import { storeCalls } from './stores/index';
+
+/** Every call that the server answers. The server's routes and the app's client are both derived from it. */
+export const contract = {
+  ...accountCalls,
+  ...storeCalls,
+  ...photoCalls,
+  ...stockCalls,
+  ...catalogCalls,
+  ...importCalls,
+  ...orderCalls,
+  ...refundCalls,
+  ...notificationCalls,
+  ...reportCalls,
+  ...shopperCalls,
+};
+
+export type Contract = typeof contract;
+export type CallName = keyof Contract;
+export type CommandName = { [Name in CallName]: Contract[Name]['kind'] extends 'command' ? Name : never }[CallName];
+export type QueryName = Exclude<CallName, CommandName>;
+
+/** What a caller sends. */
+export type Input<Name extends CallName> = z.input<Contract[Name]['input']>;
+/** What a handler receives: checked, trimmed, and with defaults filled in. */
+export type ParsedInput<Name extends CallName> = z.output<Contract[Name]['input']>;
+export type Output<Name extends CallName> = z.output<Contract[Name]['output']>;
+
+/** `products.list` lives at `/api/products/list`, and `shopper.order` at `/shopper/order`. */
+export function pathOf(name: CallName): string {
+  const path = `/${name.replace('.', '/')}`;
+  return contract[name].scope === 'channel' ? path : `/api${path}`;
+}

@@ -1,0 +1,2 @@
+export * from './calls/index';
+export * from './contract';

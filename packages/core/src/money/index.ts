@@ -1,0 +1,3 @@
+export * from './arithmetic';
+export * from './currencies';
+export * from './reading';

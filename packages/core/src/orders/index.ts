@@ -1,0 +1,4 @@
+export * from './cart';
+export * from './contract';
+export * from './payments';
+export * from './pricing';

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { ORDER_READERS } from '../access/index';
+import { command, id, page, query } from '../calls/index';
+import { sumOf } from '../collections/index';
+import { allocate } from '../money/index';
+import { tender, TENDERS, type TenderAmount } from '../orders/index';
+
+export const refund = z.object({
+  id: z.string(),
+  orderId: z.string(),
+  amountCents: z.int(),
+  /** What to hand back, and by which tender. */
+  tenders: z.array(z.object({ tender, amountCents: z.int() })),
+  status: z.enum(['pending', 'succeeded', 'failed']),
+  failure: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type Refund = z.infer<typeof refund>;
+
+/** Spreads a refund over what each tender has paid and not yet got back, so none gets more than it paid. */
+export function splitRefund(
+  amountCents: number,
+  paid: readonly TenderAmount[],
+  refunded: readonly TenderAmount[],
+): TenderAmount[] {
+  const totalBy = (amounts: readonly TenderAmount[], wanted: string) =>
+    sumOf(amounts, (one) => (one.tender === wanted ? one.amountCents : 0));
+  const refundable = TENDERS.map((each) => totalBy(paid, each) - totalBy(refunded, each));
+  if (amountCents > sumOf(refundable, (cents) => cents)) throw new RangeError('A refund cannot exceed what was paid');
+  const shares = allocate(amountCents, refundable);
+  return TENDERS.map((each, at) => ({ tender: each, amountCents: shares[at] ?? 0 })).filter(
+    (share) => share.amountCents > 0,
+  );
+}
+
+export const refundCalls = {
+  'refunds.forOrder': query({
+    scope: 'store',
+    permission: ORDER_READERS,
+    topics: ['orders'],
+    input: z.object({ orderId: id }),
+    output: page(refund),
+  }),
+  'refunds.retry': command({
+    scope: 'store',
+    permission: 'refunds',
+    queueable: false,
+    input: z.object({ id }),
+    output: refund,
+  }),
+};

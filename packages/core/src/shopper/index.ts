@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { command, file, id, optionalText, page, pageInput, query, text } from '../calls/index';
+import { customerDetails } from '../customers/index';
+import { lineQuantity, order, orderLines, promotionCode } from '../orders/index';
+import { photoRequest } from '../photos/index';
+
+const shopperProduct = z.object({
+  id: z.string(),
+  name: z.string(),
+  description: z.string(),
+  category: z.string(),
+  photoUrls: z.array(z.string()),
+  optionNames: z.array(z.string()),
+  variants: z.array(
+    z.object({
+      id: z.string(),
+      sku: z.string(),
+      optionValues: z.array(z.string()),
+      priceCents: z.int(),
+      available: z.boolean(),
+      /** Null for a variant whose stock is not tracked. */
+      stock: z.int().nullable(),
+    }),
+  ),
+});
+
+export const shopperCalls = {
+  'shopper.order': command({
+    scope: 'channel',
+    queueable: false,
+    input: z.object({
+      storeId: id,
+      customer: customerDetails,
+      lines: orderLines(z.object({ sku: text('A SKU', 200), qty: lineQuantity })),
+      promotionCode,
+      paymentRef: optionalText('The payment reference', 200).nullish(),
+      address: optionalText('The address', 500).nullish(),
+    }),
+    output: order,
+  }),
+  'shopper.catalog': query({
+    scope: 'channel',
+    method: 'GET',
+    topics: [],
+    input: pageInput.extend({ storeId: id }),
+    output: page(shopperProduct).extend({ currency: z.string() }),
+  }),
+  'shopper.photo': query({
+    scope: 'channel',
+    method: 'GET',
+    topics: [],
+    input: photoRequest.extend({ storeId: id }),
+    output: file,
+  }),
+};
