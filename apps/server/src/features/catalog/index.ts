@@ -1,0 +1,20 @@
+import type { Feature } from '../../platform/index';
+import { archiveProducts, restoreProducts } from './archive';
+import { createProduct } from './create';
+import { getProduct, listCategories, listProducts, lookUpVariants } from './queries';
+import { updateProduct } from './update';
+
+export { insertProducts } from './create';
+export { findProducts } from './queries';
+export { describeTakenSku } from './rules';
+
+export const catalog: Feature = [
+  createProduct,
+  updateProduct,
+  archiveProducts,
+  restoreProducts,
+  getProduct,
+  listProducts,
+  listCategories,
+  lookUpVariants,
+];

@@ -1,0 +1,1 @@
+export { findOrCreateCustomer, loadCustomer } from './directory';

@@ -1,0 +1,33 @@
+import { sumOf } from '@retail-merchant/core/collections';
+import { countOf, formatCount } from '@retail-merchant/core/text';
+import { insertRows, listen, newId, type StoreWriting } from '../../platform/index';
+import { loadVariants, nameOf } from '../stock/index';
+import type { NotificationRow } from './tables';
+
+async function notify(tx: StoreWriting, alerts: Pick<NotificationRow, 'kind' | 'refId' | 'title' | 'body'>[]) {
+  const rows = alerts.map((alert) => ({ storeId: tx.store.id, id: newId(), ...alert, createdAt: tx.now }));
+  await insertRows(tx.db, 'notifications', rows);
+  tx.announce('notifications');
+}
+
+export const alertLowStock = listen('stock.low', async (tx, levels) =>
+  notify(
+    tx,
+    (await loadVariants(tx, levels)).map(({ variant, stock }) => ({
+      kind: 'low_stock',
+      refId: variant.id,
+      title: `Low stock: ${nameOf(variant)}`,
+      body: `${formatCount(stock)} left`,
+    })),
+  ),
+);
+
+export const alertNewOrder = listen('order.placed', async (tx, order) => {
+  if (order.channel !== 'online') return;
+  const items = countOf(
+    sumOf(order.lines, (line) => line.qty),
+    'item',
+  );
+  const body = order.customerName ? `${items} for ${order.customerName}` : items;
+  await notify(tx, [{ kind: 'new_order', refId: order.id, title: `New order #${order.number}`, body }]);
+});

@@ -1,0 +1,41 @@
+import { conflict } from '@retail-merchant/core';
+import { handle } from '../../platform/index';
+import { loadCustomer } from '../customers/index';
+import { loadVariants } from '../stock/index';
+import { cancelOrder, completeOrder, payOrder } from './lifecycle';
+import { placeOrder } from './place';
+import { loadOrder, ordersOf, presentOrder, recallOrder } from './records';
+
+export const recordSale = handle('orders.recordSale', {
+  recall: recallOrder,
+  async run(tx, sale) {
+    const earlier = sale.id && (await ordersOf(tx).where('o.id', '=', sale.id).executeTakeFirst());
+    if (earlier) throw conflict('ORDER_EXISTS', `This sale was already recorded, as order #${earlier.number}.`);
+    const order = await placeOrder(tx, {
+      ...sale,
+      channel: 'instore',
+      status: 'completed',
+      lines: await loadVariants(tx, sale.lines),
+      customer: sale.customerId ? await loadCustomer(tx, sale.customerId) : null,
+    });
+    return presentOrder(order);
+  },
+});
+
+export const recordPayment = handle('orders.recordPayment', {
+  recall: recallOrder,
+  run: async (tx, { id, tender, amountCents }) =>
+    presentOrder(await payOrder(tx, await loadOrder(tx, id), tender, amountCents)),
+});
+
+export const complete = handle('orders.complete', {
+  recall: recallOrder,
+  run: async (tx, { id, tender, notPaidYet }) =>
+    presentOrder(await completeOrder(tx, await loadOrder(tx, id), notPaidYet ? null : tender)),
+});
+
+export const cancel = handle('orders.cancel', {
+  recall: recallOrder,
+  awaitsJobs: true,
+  run: async (tx, { id, reason }) => presentOrder(await cancelOrder(tx, await loadOrder(tx, id), reason)),
+});

@@ -1,0 +1,136 @@
+import { conflict, invalid, LIMITS } from '@retail-merchant/core';
+import { groupBy, sumOf } from '@retail-merchant/core/collections';
+import type { Customer } from '@retail-merchant/core/customers';
+import { formatMoney } from '@retail-merchant/core/money';
+import { priceBasket, rateOf, settleInFull, type Order, type Tender } from '@retail-merchant/core/orders';
+import { formatCount } from '@retail-merchant/core/text';
+import { localDate } from '@retail-merchant/core/time';
+import { flag, insertRows, newId, toJson, type StoreWriting } from '../../platform/index';
+import { nameOf, requireStock, StockLedger, type ListedVariantRow } from '../stock/index';
+import { changeCounts } from './counts';
+import { insertPayments } from './lifecycle';
+import type { OrderLineRow, OrderRecord, OrderRow } from './tables';
+
+interface Wanted {
+  variant: ListedVariantRow;
+  qty: number;
+}
+
+export interface NewOrder {
+  id?: string | undefined;
+  channel: Order['channel'];
+  status: 'pending' | 'completed';
+  lines: readonly Wanted[];
+  customer: Customer | null;
+  /** They must come to the total. Null leaves the order unpaid. */
+  payments: readonly { tender: Tender; amountCents?: number | undefined }[] | null;
+  promotionCode?: string | null | undefined;
+  paymentRef?: string | null | undefined;
+  address?: string | null | undefined;
+  soldAt?: string | undefined;
+  correctCount?: boolean;
+}
+
+/** Every order is made here, from the till or from a shopper: priced, checked, and its stock taken. */
+export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<OrderRecord> {
+  const { db, store, now } = tx;
+  const { id = newId(), status } = request;
+  const createdAt = request.soldAt && request.soldAt < now ? request.soldAt : now;
+  const wanted = oneLinePerVariant(request.lines);
+  if (!request.correctCount) requireStock(wanted);
+  if (request.promotionCode) throw conflict('PROMOTION_UNKNOWN', 'There is no promotion with that code.');
+
+  const priced = priceBasket({
+    lines: wanted.map((line) => ({
+      ...line,
+      unitPriceCents: line.variant.priceCents,
+      taxRateId: line.variant.taxRateId,
+    })),
+    tax: store.tax,
+  });
+  if (priced.subtotalCents > LIMITS.amountCents) throw invalid('This order’s total is too large.', 'lines');
+  const showAmount = (cents: number) => formatMoney(cents, store.currency, 'en');
+  const payments = request.payments ? settleInFull(priced.totalCents, request.payments, showAmount) : [];
+
+  const order: OrderRow = {
+    storeId: store.id,
+    id,
+    number: await changeCounts(tx, { [status]: 1 }),
+    customerId: request.customer?.id ?? null,
+    memberId: tx.member?.id ?? null,
+    channel: request.channel,
+    status,
+    subtotalCents: priced.subtotalCents,
+    discountCents: priced.discountCents,
+    taxCents: priced.taxCents,
+    taxes: toJson(priced.taxes),
+    pricesIncludeTax: flag(store.tax.pricesIncludeTax),
+    deliveryFeeCents: priced.deliveryFeeCents,
+    totalCents: priced.totalCents,
+    paidCents: sumOf(payments, (payment) => payment.amountCents),
+    refundedCents: 0,
+    promotionId: null,
+    paymentRef: request.paymentRef || null,
+    address: request.address || null,
+    createdAt,
+    receivedAt: now,
+    completedAt: status === 'completed' ? createdAt : null,
+    completedOn: status === 'completed' ? localDate(createdAt, store.timezone) : null,
+    canceledAt: null,
+    cancelReason: null,
+  };
+  const lines = priced.lines.map(({ variant, ...line }, position): OrderLineRow => ({
+    storeId: store.id,
+    orderId: id,
+    position,
+    variantId: variant.id,
+    name: nameOf(variant),
+    sku: variant.sku,
+    category: variant.category,
+    qty: line.qty,
+    unitPriceCents: line.unitPriceCents,
+    unitCostCents: variant.costCents,
+    discountCents: line.discountCents,
+    taxRateId: rateOf(line, store.tax)?.id ?? null,
+    taxCents: line.taxCents,
+    totalCents: line.totalCents,
+    tracked: variant.tracked,
+  }));
+  await insertRows(db, 'orders', [order]);
+  await insertRows(db, 'orderLines', lines);
+  await insertPayments(tx, id, payments, createdAt);
+  await takeStock(tx, order, wanted);
+
+  const record = { ...order, customerName: request.customer?.name ?? null, lines };
+  tx.announce('orders');
+  await tx.emit('order.placed', record);
+  if (order.completedOn) await tx.emit('order.completed', { ...record, completedOn: order.completedOn });
+  return record;
+}
+
+/** Stock is checked on the sum for each variant, however the request spread it over lines. */
+function oneLinePerVariant(lines: readonly Wanted[]): Wanted[] {
+  return [...groupBy(lines, (line) => line.variant)].map(([variant, sameVariant]) => {
+    const qty = sumOf(sameVariant, (line) => line.qty);
+    if (!variant.onSale) throw conflict('ARCHIVED', `${nameOf(variant)} is no longer on sale.`);
+    if (qty > LIMITS.unitsPerLine) {
+      throw invalid(`An order can have at most ${formatCount(LIMITS.unitsPerLine)} of ${variant.sku}.`, 'lines');
+    }
+    return { variant, qty };
+  });
+}
+
+async function takeStock(tx: StoreWriting, order: OrderRow, wanted: readonly Wanted[]) {
+  const ledger = new StockLedger(tx);
+  const cause = { orderId: order.id, at: order.createdAt };
+  for (const { variant, qty } of wanted.filter((line) => line.variant.tracked)) {
+    // Only "Correct count and sell" gets here with a shortfall.
+    if (qty > variant.stock) {
+      ledger.move(variant, { ...cause, delta: qty - variant.stock, reason: 'count', note: 'Corrected to sell' });
+      ledger.askForRecount(variant);
+    }
+    ledger.move(variant, { ...cause, delta: -qty, reason: 'sale' });
+    if (order.status === 'pending') ledger.hold(variant, qty);
+  }
+  await ledger.save();
+}

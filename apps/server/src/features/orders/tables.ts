@@ -1,0 +1,58 @@
+import type { Order, OrderLine, OrderStatus, TaxCharge, Tender } from '@retail-merchant/core/orders';
+import type { Flag, Json } from '../../platform/index';
+
+export interface OrderRow extends Omit<Order, 'lines' | 'customerName' | 'paymentState' | 'pricesIncludeTax'> {
+  /** Who made the sale. Null for a shopper's order. */
+  memberId: string | null;
+  taxes: Json<TaxCharge[]>;
+  pricesIncludeTax: Flag;
+  /** When the server got it. `createdAt` is when the sale was made, which may be earlier. */
+  receivedAt: string;
+  /** The store's date at completion, fixed then so that no later setting moves it. */
+  completedOn: string | null;
+}
+
+export interface OrderLineRow extends OrderLine {
+  storeId: string;
+  orderId: string;
+  position: number;
+  category: string;
+  unitCostCents: number | null;
+  taxRateId: string | null;
+  /** Whether the line took stock, and so has any to give back. */
+  tracked: Flag;
+}
+
+interface PaymentRow {
+  storeId: string;
+  orderId: string;
+  id: string;
+  tender: Tender;
+  amountCents: number;
+  memberId: string | null;
+  at: string;
+}
+
+/** An order as the features pass it around. */
+export interface OrderRecord extends OrderRow {
+  customerName: string | null;
+  lines: OrderLineRow[];
+}
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    orders: OrderRow;
+    orderLines: OrderLineRow;
+    payments: PaymentRow;
+    orderCounts: { storeId: string } & Record<OrderStatus, number>;
+  }
+}
+
+declare module '../../platform/pipeline/context' {
+  interface Events {
+    'order.placed': OrderRecord;
+    /** Follows `order.placed` at once for an in-store sale. */
+    'order.completed': OrderRecord & { completedOn: string };
+    'order.canceled': OrderRecord;
+  }
+}

@@ -1,0 +1,8 @@
+/** Decides who may see a photo. */
+export type PhotoPurpose = 'product';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    photos: { storeId: string; id: string; purpose: PhotoPurpose; createdAt: string };
+  }
+}

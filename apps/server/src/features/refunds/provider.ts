@@ -1,0 +1,32 @@
+import { newId, type Database } from '../../platform/index';
+
+export interface RefundRequest {
+  paymentRef: string;
+  amountCents: number;
+  /** The same for every attempt at one refund. A provider must pay once for each key. */
+  idempotencyKey: string;
+}
+
+export interface RefundProvider {
+  refund(request: RefundRequest): Promise<{ id: string; amountCents: number; status: 'succeeded' | 'failed' }>;
+}
+
+/** Moves no money. It writes the refund down, and the app tells staff what to hand back. */
+export function ledgerProvider(database: Database): RefundProvider {
+  return {
+    refund: (request) =>
+      database.write(request.idempotencyKey, async (db) => {
+        await db
+          .insertInto('refundLedger')
+          .values({ ...request, id: `re_${newId()}` })
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
+        const entry = await db
+          .selectFrom('refundLedger')
+          .select(['id', 'amountCents'])
+          .where('idempotencyKey', '=', request.idempotencyKey)
+          .executeTakeFirstOrThrow();
+        return { ...entry, status: 'succeeded' };
+      }),
+  };
+}

@@ -1,0 +1,39 @@
+import { localDate } from '@retail-merchant/core/time';
+import pTimeout from 'p-timeout';
+import { job } from '../../platform/index';
+import { addRefunded, loadOrder } from '../orders/index';
+import type { RefundProvider } from './provider';
+import { loadRefund, updateRefund } from './records';
+
+const PROVIDER_TIMEOUT_MS = 20_000;
+
+/** A failure is shown to staff, who decide when to retry. Only a crash makes the job itself run again. */
+export const sendRefund = (provider: RefundProvider) =>
+  job('refund.send', async ({ transact, services }, { refundId }) => {
+    const request = await transact(async (tx) => {
+      const { status, orderId, amountCents } = await loadRefund(tx, refundId);
+      if (status !== 'pending') return null;
+      const { paymentRef } = await loadOrder(tx, orderId);
+      return { paymentRef: paymentRef ?? orderId, amountCents, idempotencyKey: refundId };
+    });
+    if (!request) return;
+
+    const answer = await pTimeout(provider.refund(request), { milliseconds: PROVIDER_TIMEOUT_MS }).catch(
+      (error: unknown) => {
+        services.log.warn({ err: error, refundId }, 'The refund provider did not answer');
+        return null;
+      },
+    );
+
+    await transact(async (tx) => {
+      const refund = await loadRefund(tx, refundId);
+      if (refund.status === 'succeeded') return;
+      if (answer?.status !== 'succeeded') {
+        const failure = answer ? 'The payment provider declined the refund.' : 'The payment provider did not answer.';
+        return updateRefund(tx, refundId, { status: 'failed', failure });
+      }
+      const refundedOn = localDate(tx.now, tx.store.timezone);
+      await updateRefund(tx, refundId, { status: 'succeeded', failure: null, providerRef: answer.id, refundedOn });
+      await addRefunded(tx, await loadOrder(tx, refund.orderId), refund.amountCents);
+    });
+  });

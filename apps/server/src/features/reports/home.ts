@@ -1,0 +1,40 @@
+import { can, ORDER_READERS, PRODUCT_READERS, type Access } from '@retail-merchant/core/access';
+import { localDate } from '@retail-merchant/core/time';
+import type { Expression, SqlBool } from 'kysely';
+import { handle } from '../../platform/index';
+import { isLowStock, needsRecount } from '../stock/index';
+
+export const homeSummary = handle('home.summary', async ({ db, store, member, now }) => {
+  const ifAllowed = async <Figure>(access: Access, load: () => Promise<Figure>) =>
+    can(member, access) ? load() : null;
+
+  async function countLevels(condition: Expression<SqlBool>) {
+    const levels = db.selectFrom('stockLevels as l').where('l.storeId', '=', store.id).where(condition);
+    return (await levels.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+  }
+
+  const today = await ifAllowed('reports', async () => {
+    const sales = db.selectFrom('dailySales').select(['revenueCents', 'orderCount']).where('storeId', '=', store.id);
+    const row = await sales.where('date', '=', localDate(now, store.timezone)).executeTakeFirst();
+    return row ?? { revenueCents: 0, orderCount: 0 };
+  });
+  const orders = await ifAllowed([...ORDER_READERS, 'reports'], async () => {
+    const counts = db.selectFrom('orderCounts').select(['pending', 'completed', 'canceled']);
+    return (
+      (await counts.where('storeId', '=', store.id).executeTakeFirst()) ?? { pending: 0, completed: 0, canceled: 0 }
+    );
+  });
+  const onSale = db.selectFrom('products').select('id').where('storeId', '=', store.id).where('archived', '=', 0);
+
+  return {
+    salesTodayCents: today?.revenueCents ?? null,
+    salesTodayCount: today?.orderCount ?? null,
+    orders,
+    lowStock: await ifAllowed(PRODUCT_READERS, () => countLevels(isLowStock)),
+    recounts: await ifAllowed('stock', () => countLevels(needsRecount)),
+    // A store cannot have returns or conversations yet.
+    openReturns: can(member, 'returns') ? 0 : null,
+    unreadChats: can(member, 'chat') ? 0 : null,
+    hasProducts: (await onSale.limit(1).execute()).length > 0,
+  };
+});

@@ -1,0 +1,6 @@
+import type { Feature } from '../../platform/index';
+import { bestSellers } from './best-sellers';
+import { homeSummary } from './home';
+import { keepTotals } from './totals';
+
+export const reports: Feature = [keepTotals, homeSummary, bestSellers];

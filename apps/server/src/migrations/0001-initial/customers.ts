@@ -1,0 +1,19 @@
+import type { Schema } from '../../platform/database/schema';
+
+export async function customerTables(schema: Schema) {
+  await schema.table(
+    'customers',
+    {
+      storeId: 'text',
+      id: 'text',
+      name: 'text',
+      phone: 'text?',
+      email: 'text?',
+      loyaltyPoints: 'integer',
+      createdAt: 'text',
+    },
+    { key: ['storeId', 'id'] },
+  );
+  await schema.index('customersByPhone', 'customers', ['storeId', 'phone'], { unique: true });
+  await schema.index('customersByEmail', 'customers', ['storeId', 'email'], { where: 'email is not null' });
+}

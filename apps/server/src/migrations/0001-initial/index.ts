@@ -1,0 +1,33 @@
+import type { Migration } from '../../platform/database/schema';
+import { accountTables } from './accounts';
+import { catalogTables } from './catalog';
+import { customerTables } from './customers';
+import { importTables } from './imports';
+import { notificationTables } from './notifications';
+import { orderTables } from './orders';
+import { platformTables } from './platform';
+import { refundTables } from './refunds';
+import { reportTables } from './reports';
+import { stockTables } from './stock';
+import { storeTables } from './stores';
+
+const parts = [
+  platformTables,
+  accountTables,
+  storeTables,
+  customerTables,
+  catalogTables,
+  stockTables,
+  importTables,
+  orderTables,
+  refundTables,
+  notificationTables,
+  reportTables,
+];
+
+export const initial: Migration = {
+  name: '0001-initial',
+  async up(schema) {
+    for (const createTables of parts) await createTables(schema);
+  },
+};

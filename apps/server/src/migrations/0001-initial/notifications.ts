@@ -1,0 +1,14 @@
+import type { Schema } from '../../platform/database/schema';
+
+export async function notificationTables(schema: Schema) {
+  await schema.table(
+    'notifications',
+    { storeId: 'text', id: 'text', kind: 'text', refId: 'text', title: 'text', body: 'text', createdAt: 'text' },
+    { key: ['storeId', 'id'] },
+  );
+  await schema.table(
+    'notificationMarks',
+    { storeId: 'text', memberId: 'text', readThroughId: 'text' },
+    { key: ['storeId', 'memberId'], references: { members: 'memberId' } },
+  );
+}

@@ -1,0 +1,85 @@
+import type { Schema } from '../../platform/database/schema';
+
+export async function orderTables(schema: Schema) {
+  await schema.table(
+    'orders',
+    {
+      storeId: 'text',
+      id: 'text',
+      number: 'integer',
+      customerId: 'text?',
+      memberId: 'text?',
+      channel: 'text',
+      status: 'text',
+      subtotalCents: 'integer',
+      discountCents: 'integer',
+      taxCents: 'integer',
+      taxes: 'text',
+      pricesIncludeTax: 'integer',
+      deliveryFeeCents: 'integer',
+      totalCents: 'integer',
+      paidCents: 'integer',
+      refundedCents: 'integer',
+      promotionId: 'text?',
+      paymentRef: 'text?',
+      address: 'text?',
+      createdAt: 'text',
+      receivedAt: 'text',
+      completedAt: 'text?',
+      completedOn: 'text?',
+      canceledAt: 'text?',
+      cancelReason: 'text?',
+    },
+    {
+      key: ['storeId', 'id'],
+      references: { customers: 'customerId' },
+      checks: {
+        refundsWithinPayments: '"refundedCents" <= "paidCents"',
+        paymentsWithinTotal: '"paidCents" <= "totalCents"',
+      },
+    },
+  );
+  await schema.index('ordersByStatus', 'orders', ['storeId', 'status', 'createdAt', 'number']);
+
+  await schema.table(
+    'orderLines',
+    {
+      storeId: 'text',
+      orderId: 'text',
+      position: 'integer',
+      variantId: 'text',
+      name: 'text',
+      sku: 'text',
+      category: 'text',
+      qty: 'integer',
+      unitPriceCents: 'integer',
+      unitCostCents: 'integer?',
+      discountCents: 'integer',
+      taxRateId: 'text?',
+      taxCents: 'integer',
+      totalCents: 'integer',
+      tracked: 'integer',
+    },
+    { key: ['storeId', 'orderId', 'position'], references: { orders: 'orderId', variants: 'variantId' } },
+  );
+
+  await schema.table(
+    'payments',
+    {
+      storeId: 'text',
+      orderId: 'text',
+      id: 'text',
+      tender: 'text',
+      amountCents: 'integer',
+      memberId: 'text?',
+      at: 'text',
+    },
+    { key: ['storeId', 'orderId', 'id'], references: { orders: 'orderId' } },
+  );
+
+  await schema.table(
+    'orderCounts',
+    { storeId: 'text', pending: 'integer', completed: 'integer', canceled: 'integer' },
+    { key: ['storeId'] },
+  );
+}

@@ -1,0 +1,49 @@
+import type { Schema } from '../../platform/database/schema';
+
+export async function storeTables(schema: Schema) {
+  await schema.table(
+    'stores',
+    {
+      id: 'text',
+      name: 'text',
+      currency: 'text',
+      timezone: 'text',
+      address: 'text',
+      country: 'text?',
+      defaultThreshold: 'integer',
+      tax: 'text',
+      channelKeyHash: 'text?',
+      createdAt: 'text',
+    },
+    { key: ['id'] },
+  );
+  await schema.index('storesByChannelKey', 'stores', ['channelKeyHash'], { unique: true });
+
+  await schema.table(
+    'roles',
+    { storeId: 'text', id: 'text', name: 'text', isOwner: 'integer', permissions: 'text' },
+    { key: ['storeId', 'id'] },
+  );
+
+  await schema.table(
+    'members',
+    {
+      storeId: 'text',
+      id: 'text',
+      userId: 'text?',
+      email: 'text',
+      name: 'text',
+      roleId: 'text',
+      status: 'text',
+      createdAt: 'text',
+    },
+    { key: ['storeId', 'id'], references: { roles: 'roleId' } },
+  );
+  await schema.index('membersByUser', 'members', ['userId', 'storeId'], { unique: true });
+
+  await schema.table(
+    'photos',
+    { storeId: 'text', id: 'text', purpose: 'text', createdAt: 'text' },
+    { key: ['storeId', 'id'] },
+  );
+}

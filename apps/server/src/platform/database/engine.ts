@@ -1,0 +1,71 @@
+import {
+  DummyDriver,
+  Kysely,
+  PrimitiveValueListNode,
+  ValueNode,
+  type BinaryOperationNode,
+  type DatabaseConnection,
+  type Dialect,
+  type OperatorNode,
+} from 'kysely';
+import type { Db } from './tables';
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  name: 'sqlite' | 'postgres';
+  /** Sees committed rows only. */
+  reader: Db;
+  /** Writes that must take turns share a lane. */
+  laneOf(lockKey: string): string;
+  /** The SQL that opens a transaction holding that lock. */
+  beginSql(lockKey: string): string;
+  withWriter(use: (db: Db) => Promise<void>): Promise<void>;
+  /** Called inside the migration's transaction. */
+  afterMigration?(): void;
+  /** Carries a short message to every process on this database, this one included. */
+  broadcast(message: string): void;
+  onBroadcast(listener: (message: string) => void): void;
+  close(): Promise<void>;
+}
+
+export interface Connection extends Pick<DatabaseConnection, 'executeQuery'> {
+  release?(): void;
+}
+
+class ConnectionDriver extends DummyDriver {
+  constructor(private readonly connect: () => Connection | Promise<Connection>) {
+    super();
+  }
+
+  override async acquireConnection() {
+    return (await this.connect()) as DatabaseConnection;
+  }
+
+  override async releaseConnection(connection?: Connection) {
+    connection?.release?.();
+  }
+
+  override async beginTransaction(): Promise<never> {
+    throw new Error('Transactions are opened by the commit queue only');
+  }
+}
+
+/** Kysely's own drivers prepare every statement anew, so the engines bring connections that keep them. */
+export function kyselyOver(
+  dialect: Omit<Dialect, 'createDriver'>,
+  connect: () => Connection | Promise<Connection>,
+): Db {
+  return new Kysely({ dialect: { ...dialect, createDriver: () => new ConnectionDriver(connect) } });
+}
+
+/**
+ * The values of `column in (…)`. Both engines send them as one parameter, so that a list of any length,
+ * an empty one too, is the same prepared statement.
+ */
+export function inListValues({ operator, rightOperand }: BinaryOperationNode): unknown {
+  const isIn = (operator as OperatorNode).operator === 'in';
+  if (!isIn) return undefined;
+  if (PrimitiveValueListNode.is(rightOperand)) return rightOperand.values;
+  // A prepared statement's stand-in for a list.
+  return ValueNode.is(rightOperand) ? rightOperand.value : undefined;
+}

@@ -1,0 +1,76 @@
+import { EventEmitter } from 'node:events';
+import Sqlite from 'better-sqlite3';
+import {
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type BinaryOperationNode,
+  type CompiledQuery,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { inListValues, kyselyOver, type Engine } from './engine';
+import { planForLargeStores } from './sqlite-plans';
+import type { Db } from './tables';
+
+const CACHE_KIB = 32 * 1024;
+
+class Compiler extends SqliteQueryCompiler {
+  protected override visitBinaryOperation(node: BinaryOperationNode) {
+    const values = inListValues(node);
+    if (!values) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(' in (select value from json_each(');
+    this.appendValue(values);
+    this.append('))');
+  }
+}
+
+function kyselyOn(sqlite: Sqlite.Database): Db {
+  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => sqlite.prepare(sql) });
+  const connection = {
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
+      const statement = statements.memo(sql);
+      const values = parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+      if (statement.reader) return { rows: statement.all(values) as Row[] };
+      return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
+    },
+  };
+  return kyselyOver(
+    {
+      createAdapter: () => new SqliteAdapter(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+      createQueryCompiler: () => new Compiler(),
+    },
+    () => connection,
+  );
+}
+
+export function openSqlite(file: string): Engine {
+  const writing = new Sqlite(file);
+  writing.pragma('journal_mode = WAL');
+  // Neither setting is kept in the file, and without them a power cut can take acknowledged sales.
+  writing.pragma('synchronous = FULL');
+  writing.pragma('fullfsync = ON');
+  writing.pragma('foreign_keys = ON');
+  // Savepoints keep their undo pages in a temporary journal, which durability does not depend on.
+  writing.pragma('temp_store = MEMORY');
+  const reading = new Sqlite(file, { readonly: true });
+  for (const connection of [writing, reading]) connection.pragma(`cache_size = -${CACHE_KIB}`);
+
+  const writer = kyselyOn(writing);
+  const broadcasts = new EventEmitter<{ message: [string] }>();
+  return {
+    name: 'sqlite',
+    reader: kyselyOn(reading),
+    laneOf: () => 'the one writer',
+    beginSql: () => 'begin immediate',
+    withWriter: (use) => use(writer),
+    afterMigration: () => planForLargeStores(writing),
+    broadcast: (message) => broadcasts.emit('message', message),
+    onBroadcast: (listener) => broadcasts.on('message', listener),
+    async close() {
+      reading.close();
+      writing.close();
+    },
+  };
+}

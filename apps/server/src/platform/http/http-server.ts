@@ -1,0 +1,58 @@
+import fastifyCors from '@fastify/cors';
+import fastifyMultipart from '@fastify/multipart';
+import fastifyWebsocket from '@fastify/websocket';
+import { invalid, LIMITS, LIVE_PATH, Refusal } from '@retail-merchant/core';
+import Fastify, { type FastifyBaseLogger, type FastifyError } from 'fastify';
+import { sql } from 'kysely';
+import { serveLiveSocket, type LiveParts } from '../live/live-socket';
+import type { Pipeline } from '../pipeline/pipeline';
+import { addCallRoutes } from './call-routes';
+import { addWebApp, asksForScreen } from './web-app';
+
+const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export async function createHttpServer(pipeline: Pipeline, live: LiveParts, webFolder: string | undefined) {
+  const { settings, log } = pipeline.reading().services;
+  const app = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  if (settings.CORS_ORIGIN) await app.register(fastifyCors, { origin: settings.CORS_ORIGIN });
+  await app.register(fastifyMultipart);
+  await app.register(fastifyWebsocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+
+  // A call with nothing to send may have no body, whatever its content type says.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, {}) : parseJson(request, body, done),
+  );
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const refusal = refusalFor(error);
+    if (refusal.status === 500) request.log.error({ err: error }, 'A request failed');
+    return reply.status(refusal.status).send(refusal.toJSON());
+  });
+  app.setNotFoundHandler((request, reply) => {
+    if (webFolder && asksForScreen(request)) return reply.sendFile('index.html');
+    throw new Refusal(404, 'NOT_FOUND', 'There is no such call.');
+  });
+
+  app.get('/health', async () => {
+    await sql`select 1`.execute(pipeline.reading().db);
+    return { status: 'ok', product: 'retail-merchant' };
+  });
+  app.get(LIVE_PATH, { websocket: true }, (socket) => serveLiveSocket(socket, live));
+  addCallRoutes(app, pipeline);
+  if (webFolder) await addWebApp(app, webFolder);
+  return app;
+}
+
+function refusalFor(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return new Refusal(413, 'TOO_LARGE', 'The request is over the limit of 1 MB.');
+  if (statusCode === 415) return invalid('Send the body as JSON, with Content-Type: application/json.');
+  if (statusCode < 500) return invalid(error.message);
+  return new Refusal(500, 'SERVER_ERROR', 'Something went wrong on the server. Please try again.');
+}

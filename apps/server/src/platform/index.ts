@@ -1,0 +1,9 @@
+export type { Database } from './database/database';
+export { paginate, wholeList } from './database/paging';
+export { prepared } from './database/prepared';
+export { containsText, insertRows, upsertRows } from './database/statements';
+export { flag, fromJson, toJson, type Db, type Flag, type Json, type Tables } from './database/tables';
+export { newId, newSecret, sha256 } from './ids';
+export type * from './pipeline/context';
+export { requireAccess } from './pipeline/gate';
+export { answeredOnce, handle, job, listen, type Feature, type Recall } from './pipeline/feature';

@@ -1,0 +1,121 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { contract, parseOrRefuse, Refusal, type CallName, type CallSpec, type Topic } from '@retail-merchant/core';
+import { groupBy, indexBy } from '@retail-merchant/core/collections';
+import type { Database } from '../database/database';
+import { insertJob, JobRunner, type JobRow } from '../jobs';
+import type { TopicBus } from '../live/topic-bus';
+import type { Callers, Gate, Reading, Services, StoreWriting, Writing } from './context';
+import { partsOf, type AnyHandler, type Feature } from './feature';
+import { admission, type Admit, type Credentials } from './gate';
+import { commandKey, runOnce } from './idempotency';
+
+const JOB_PATIENCE_MS = 2000;
+
+export interface CallRequest extends Credentials {
+  commandId: string | undefined;
+  /** Called only once the caller is admitted, so a stranger's upload is never read. */
+  readInput(): unknown;
+}
+
+export interface PipelineParts {
+  database: Database;
+  topics: TopicBus;
+  gate: Gate;
+  features: readonly Feature[];
+  services: Services;
+  clock: () => Date;
+}
+
+type Caller = Callers[keyof Callers];
+
+/** The store, or else the person, whose turn a command waits for and whose sockets hear of it. */
+const ownerOf = (caller: Caller) =>
+  'store' in caller ? caller.store.id : 'user' in caller ? caller.user.id : 'public';
+
+/** The one way in: every call, from a member, a channel or a job, is admitted, checked and committed here. */
+export class Pipeline {
+  readonly jobs: JobRunner;
+  private readonly handlers;
+  private readonly listeners;
+
+  constructor(private readonly parts: PipelineParts) {
+    this.handlers = indexBy(partsOf(parts.features, 'handler'), ({ name }) => name);
+    this.listeners = groupBy(partsOf(parts.features, 'listener'), ({ name }) => name);
+    const jobs = indexBy(partsOf(parts.features, 'job'), ({ name }) => name);
+    this.jobs = new JobRunner(parts, async ({ kind, storeId, payload }) => {
+      const known = jobs.get(kind);
+      if (!known) throw new Error(`No feature runs the job ${kind}`);
+      await known.work(
+        { ...this.reading(), storeId, transact: (work) => this.transact(storeId ?? '', work) },
+        JSON.parse(payload),
+      );
+    });
+  }
+
+  reading(db = this.parts.database.reader): Reading {
+    return { db, now: this.parts.clock().toISOString(), services: this.parts.services };
+  }
+
+  /** Throws at start, rather than at the first request, if no feature handles the call. */
+  endpoint(name: CallName): (request: CallRequest) => Promise<unknown> {
+    const spec: CallSpec = contract[name];
+    const handler = this.handlers.get(name)?.handler;
+    if (!handler) throw new Error(`No feature handles ${name}`);
+    return async (request) => {
+      const reading = this.reading();
+      const admit = await admission(this.parts.gate, reading, spec, request);
+      const caller = await admit(reading);
+      const input = parseOrRefuse(spec.input, await request.readInput());
+      if (spec.scope === 'channel' && (input as { storeId: string }).storeId !== ownerOf(caller)) {
+        throw new Refusal(401, 'BAD_CHANNEL_KEY', 'This channel key does not belong to that store.');
+      }
+      const context = { ...reading, ...caller };
+      const prepared = await handler.prepare?.(context, input);
+      if (spec.kind === 'query') return handler.run(context, input, prepared);
+
+      // A public command answers with a token, which is never kept.
+      const { commandId } = request;
+      const key = commandId && spec.scope !== 'public' && commandKey(ownerOf(caller), commandId, name, input);
+      const { answer, jobsDone } = await this.commit(ownerOf(caller), admit, (tx) => {
+        const run = () => handler.run(tx, input, prepared);
+        return key ? runOnce(tx, key, run, handler.recall) : run();
+      });
+      return jobsDone && handler.awaitsJobs ? answerAfter(jobsDone, context, handler, answer) : answer;
+    };
+  }
+
+  /** A change that the store makes by itself, such as the outcome of a job. */
+  async transact<Result>(storeId: string, work: (tx: StoreWriting) => Promise<Result>): Promise<Result> {
+    const admit: Admit = async (context) => ({ store: await this.parts.gate.store(context, storeId), member: null });
+    return (await this.commit(storeId, admit, (tx) => work(tx as StoreWriting))).answer;
+  }
+
+  private async commit<Result>(ownerId: string, admit: Admit, work: (tx: Writing) => Promise<Result>) {
+    const topics = new Set<Topic>();
+    const jobs: JobRow[] = [];
+    const answer = await this.parts.database.write(ownerId, async (db) => {
+      const reading = this.reading(db);
+      // Admitted again under the lock: the member may have been removed while the command waited its turn.
+      const caller = await admit(reading);
+      const tx: Writing = {
+        ...reading,
+        ...caller,
+        announce: (...changed) => changed.forEach((topic) => topics.add(topic)),
+        emit: async (name, event) => {
+          for (const { listener } of this.listeners.get(name) ?? []) await listener(tx as StoreWriting, event);
+        },
+        enqueue: async (kind, payload) => {
+          jobs.push(await insertJob(reading, 'store' in caller ? ownerId : null, kind, payload));
+        },
+      };
+      return work(tx);
+    });
+    this.parts.topics.publish(ownerId, topics);
+    return { answer, jobsDone: jobs.length > 0 ? this.jobs.run(jobs) : undefined };
+  }
+}
+
+async function answerAfter(jobsDone: Promise<void>, context: Reading, { recall }: AnyHandler, answer: unknown) {
+  await Promise.race([jobsDone, sleep(JOB_PATIENCE_MS, undefined, { ref: false })]);
+  return recall ? recall.answer(context, recall.keep(answer)) : answer;
+}
