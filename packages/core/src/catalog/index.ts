@@ -1,3 +1,4 @@
 export * from './codes';
 export * from './contract';
 export * from './options';
+export * from './variants';

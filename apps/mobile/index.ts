@@ -1,0 +1,3 @@
+// First, so that its listener for the browser's Back comes before the router's.
+import './src/device/browser-exits';
+import 'expo-router/entry';

@@ -1,0 +1,1 @@
+export { FindStockScreen as default } from '@/features/stock/FindStockScreen';

@@ -1,0 +1,1 @@
+export { RecountScreen as default } from '@/features/stock/RecountScreen';

@@ -1,0 +1,48 @@
+import { contract, Refusal, type CallName, type CallSpec, type Topic } from '@retail-merchant/core';
+import { focusManager, QueryClient, type Query } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { useSession } from './session';
+
+const REFRESH_PAUSE_MS = 250;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // "Offline" means that our server cannot be reached, which the device's idea of its network does not tell.
+    queries: {
+      networkMode: 'always',
+      staleTime: 60_000,
+      retry: (failures, error) => failures < 1 && !(error instanceof Refusal),
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+
+useSession.subscribe((session, before) => {
+  if (session.account !== before.account) queryClient.clear();
+});
+
+let changed: Set<Topic | 'everything'> = new Set();
+let isRefreshing = false;
+
+/** Refetches what is on screen and marks the rest stale. A burst of changes makes a few rounds a second at most. */
+export function refresh(...topics: (Topic | 'everything')[]) {
+  for (const topic of topics) changed.add(topic);
+  if (!isRefreshing) void refreshUntilQuiet();
+}
+
+async function refreshUntilQuiet() {
+  isRefreshing = true;
+  while (changed.size > 0) {
+    const topics = changed;
+    changed = new Set();
+    const isAffected = ({ queryKey }: Query) => {
+      const spec: CallSpec = contract[queryKey[0] as CallName];
+      return topics.has('everything') || (spec.kind === 'query' && spec.topics.some((topic) => topics.has(topic)));
+    };
+    await queryClient.invalidateQueries({ predicate: isAffected });
+    await new Promise((resolve) => setTimeout(resolve, REFRESH_PAUSE_MS));
+  }
+  isRefreshing = false;
+}

@@ -1,0 +1,42 @@
+import { memoize } from '@retail-merchant/core/collections';
+import { amountAsText, formatMoney } from '@retail-merchant/core/money';
+import { deviceLocale } from '@/device/locale';
+import { useStore } from './membership';
+
+const { tag, decimalMark } = deviceLocale;
+const counts = new Intl.NumberFormat(tag);
+const MINUTE_MS = 60_000;
+
+const formatsFor = memoize((currency: string) =>
+  memoize((timeZone: string) => {
+    const dates = new Intl.DateTimeFormat(tag, { timeZone, dateStyle: 'medium' });
+    const times = new Intl.DateTimeFormat(tag, { timeZone, timeStyle: 'short' });
+    const date = (instant: string) => dates.format(new Date(instant));
+    const time = (instant: string) => times.format(new Date(instant));
+    return {
+      date,
+      time,
+      dateTime: (instant: string) => `${date(instant)}, ${time(instant)}`,
+      money: (cents: number) => formatMoney(cents, currency, tag),
+      /** For a field, without sign or thousands marks. */
+      amountText: (cents: number) => amountAsText(cents, currency, decimalMark),
+      count: (count: number) => counts.format(count),
+      change: (delta: number) => `${delta < 0 ? '−' : '+'}${counts.format(Math.abs(delta))}`,
+      age(instant: string) {
+        const minutes = Math.floor((Date.now() - Date.parse(instant)) / MINUTE_MS);
+        if (minutes < 1) return 'Just now';
+        if (minutes < 60) return `${minutes} min ago`;
+        if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
+        return minutes < 7 * 24 * 60 ? `${Math.floor(minutes / (24 * 60))} d ago` : date(instant);
+      },
+    };
+  }),
+);
+
+/** In the device's locale, and the store's currency and time zone. */
+export function useFormat() {
+  const { currency, timezone } = useStore();
+  return formatsFor(currency)(timezone);
+}
+
+export type Format = ReturnType<typeof useFormat>;

@@ -1,0 +1,1 @@
+export { resizePhoto as compressPhoto } from './resize';

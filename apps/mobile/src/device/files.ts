@@ -1,0 +1,14 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** What is at a picker's URI, in a form that `fetch` can upload. */
+export async function fileAt(uri: string): Promise<Blob> {
+  return new File(uri);
+}
+
+/** Offers a file that the app has made: to share or save on a phone, as a download in a browser. */
+export async function offerFile(name: string, mimeType: string, content: string) {
+  const file = new File(Paths.cache, name);
+  file.write(content);
+  await shareAsync(file.uri, { mimeType });
+}

@@ -1,0 +1,2 @@
+/** A phone has no window to name. */
+export function useWindowTitle(_title: string | undefined) {}

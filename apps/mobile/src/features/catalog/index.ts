@@ -1,0 +1,2 @@
+export { ProductPicture, StockNote, VariantRow } from './parts';
+export { NoMatch, useVariantFinder } from './variant-finder';

@@ -1,0 +1,1 @@
+export { AlertsButton, LiveAlerts } from './live';

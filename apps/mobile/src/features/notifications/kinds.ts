@@ -1,0 +1,16 @@
+import type { Notification, NotificationKind } from '@retail-merchant/core/notifications';
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { IconShape } from '@/ui';
+
+export const KINDS: Record<NotificationKind, { icon: IconShape; opens: string }> = {
+  low_stock: { icon: TrendingDown, opens: '/stock' },
+  new_order: { icon: ReceiptText, opens: '/order' },
+  new_return: { icon: Undo2, opens: '/return' },
+  chat: { icon: MessageCircle, opens: '/chat' },
+};
+
+export const openNotification = ({ kind, refId }: Notification) => router.push(`${KINDS[kind].opens}/${refId}`);

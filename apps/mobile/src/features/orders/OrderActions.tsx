@@ -1,0 +1,138 @@
+import { contract } from '@retail-merchant/core';
+import { owedCents, tender, type Order, type Tender } from '@retail-merchant/core/orders';
+import { useState } from 'react';
+import { z } from 'zod';
+import { typedAmount, useCan, useCommand, useFormat, useStore } from '@/data';
+import {
+  Button,
+  Chip,
+  Choices,
+  FormChoices,
+  FormText,
+  Halves,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+  toast,
+  toastFailure,
+  useSavingForm,
+} from '@/ui';
+import { TENDER_CHOICES } from './words';
+
+const SETTLEMENTS = [...TENDER_CHOICES, { value: 'later', label: 'Not paid yet' }] as const;
+
+export function OrderActions({ order }: { order: Order }) {
+  const { money } = useFormat();
+  const [sheet, setSheet] = useState<'pay' | 'cancel'>();
+  const [settlement, setSettlement] = useState<Tender | 'later'>('cash');
+  const complete = useCommand('orders.complete');
+  const owed = owedCents(order);
+  const isPending = order.status === 'pending';
+  const mayCancel = useCan()('refunds') || order.paidCents === 0;
+  const close = () => setSheet(undefined);
+
+  const takes =
+    settlement === 'later'
+      ? 'unpaid'
+      : `and take ${money(owed)} ${settlement === 'other' ? 'another way' : `by ${settlement}`}`;
+  const completeOrder = () =>
+    complete
+      .run(settlement === 'later' ? { id: order.id, notPaidYet: true } : { id: order.id, tender: settlement })
+      .then(() => toast({ title: `Order #${order.number} is completed` }), toastFailure);
+
+  return (
+    <>
+      {isPending && owed > 0 && (
+        <Choices unlabelled label="Paid by" choices={SETTLEMENTS} value={settlement} onChange={setSettlement} />
+      )}
+      {isPending && (
+        <Button label={owed > 0 ? `Complete ${takes}` : 'Complete'} busy={complete.isRunning} onPress={completeOrder} />
+      )}
+      <Halves>
+        {owed > 0 && (
+          <Button kind={isPending ? 'quiet' : 'primary'} label="Record payment" onPress={() => setSheet('pay')} />
+        )}
+        {isPending && mayCancel && (
+          <Button kind="quietDanger" label="Cancel order" onPress={() => setSheet('cancel')} />
+        )}
+      </Halves>
+      {sheet === 'pay' && <PaymentSheet order={order} onClose={close} />}
+      {sheet === 'cancel' && <CancelSheet order={order} onClose={close} />}
+    </>
+  );
+}
+
+interface OrderSheetProps {
+  order: Order;
+  onClose(): void;
+}
+
+function PaymentSheet({ order, onClose }: OrderSheetProps) {
+  const format = useFormat();
+  const record = useCommand('orders.recordPayment');
+  const amountCents = typedAmount(
+    useStore().currency,
+    contract['orders.recordPayment'].input.shape.amountCents.unwrap(),
+  );
+  const { control, submit, isSaving, failure } = useSavingForm({
+    schema: z.object({ tender, amountCents }),
+    initial: { tender: 'cash', amountCents: format.amountText(owedCents(order)) },
+    async save(payment) {
+      await record.run({ id: order.id, ...payment });
+      toast({ title: `${format.money(payment.amountCents)} is recorded` });
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title="Record payment"
+      onClose={onClose}
+      footer={<Button label="Save payment" busy={isSaving} onPress={submit} />}
+    >
+      <FormText
+        control={control}
+        name="amountCents"
+        label="Amount"
+        hint={`${format.money(owedCents(order))} is owed.`}
+        inputMode="decimal"
+        selectTextOnFocus
+      />
+      <FormChoices control={control} name="tender" label="Paid by" choices={TENDER_CHOICES} />
+      <Notice>{failure}</Notice>
+    </Sheet>
+  );
+}
+
+const COMMON_REASONS = ['Customer asked', 'Out of stock', 'Not collected'];
+
+function CancelSheet({ order, onClose }: OrderSheetProps) {
+  const { money } = useFormat();
+  const cancel = useCommand('orders.cancel');
+  const { form, control, submit, isSaving, failure } = useSavingForm({
+    schema: contract['orders.cancel'].input,
+    initial: { id: order.id, reason: '' },
+    async save(request) {
+      await cancel.run(request);
+      toast({ title: `Order #${order.number} is canceled` });
+      onClose();
+    },
+  });
+  const label = order.paidCents > 0 ? `Cancel and refund ${money(order.paidCents)}` : 'Cancel this order';
+  return (
+    <Sheet
+      title={`Cancel order #${order.number}?`}
+      onClose={onClose}
+      footer={<Button kind="danger" label={label} busy={isSaving} onPress={submit} />}
+    >
+      <Text ink="muted">Its items go back into stock. This cannot be undone.</Text>
+      <FormText control={control} name="reason" label="Reason" onSubmitEditing={submit} />
+      <Row gap={2} wrap>
+        {COMMON_REASONS.map((reason) => (
+          <Chip key={reason} label={reason} onPress={() => form.setValue('reason', reason, { shouldValidate: true })} />
+        ))}
+      </Row>
+      <Notice>{failure}</Notice>
+    </Sheet>
+  );
+}

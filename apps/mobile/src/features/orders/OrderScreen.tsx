@@ -1,0 +1,104 @@
+import { owedCents, type OrderDetail } from '@retail-merchant/core/orders';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import { Linking } from 'react-native';
+import { useAnswer, useCan, useFormat } from '@/data';
+import { Column, Figure, List, ListRow, Loaded, Notice, Pill, Row, Screen, Section, Text, toastFailure } from '@/ui';
+import { Refunds } from '../refunds';
+import { OrderActions } from './OrderActions';
+import { paymentPill, STATUS_PILLS, TENDER_NAMES } from './words';
+
+export function OrderScreen({ id }: { id: string }) {
+  const format = useFormat();
+  const answer = useAnswer('orders.get', { id });
+  const order = answer.data;
+  const hasActions = useCan()('orders') && order && (order.status === 'pending' || owedCents(order) > 0);
+  return (
+    <Screen
+      title={order ? `Order #${order.number}` : 'Order'}
+      subtitle={order && `${order.channel === 'online' ? 'Online' : 'In store'} · ${format.dateTime(order.createdAt)}`}
+      back="/orders"
+      footer={hasActions && <OrderActions order={order} />}
+    >
+      <Loaded from={answer}>
+        {(loaded) => (
+          <List
+            items={loaded.lines}
+            keyOf={(line) => line.variantId}
+            header={<Summary order={loaded} />}
+            footer={<Money order={loaded} />}
+            row={({ name, sku, qty, unitPriceCents }) => (
+              <ListRow
+                title={name}
+                subtitle={`${format.count(qty)} × ${format.money(unitPriceCents)} · ${sku}`}
+                value={format.money(unitPriceCents * qty)}
+              />
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const openLink = (url: string) => Linking.openURL(url).catch(toastFailure);
+
+function Summary({ order }: { order: OrderDetail }) {
+  const { name, phone, email } = order.customer ?? {};
+  return (
+    <Column pad={4} gap={3}>
+      <Row gap={2} wrap>
+        <Column grow>
+          <Text type="title">{name ?? 'Walk-in customer'}</Text>
+        </Column>
+        <Pill {...STATUS_PILLS[order.status]} />
+        <Pill {...paymentPill(order)} />
+      </Row>
+      <Notice tone="neutral">{order.cancelReason && `Reason: ${order.cancelReason}`}</Notice>
+      <Refunds orderId={order.id} />
+      {!!(phone ?? email ?? order.address) && (
+        <Section rows>
+          {!!phone && (
+            <ListRow icon={Phone} title={phone} onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)} />
+          )}
+          {!!email && (
+            <ListRow icon={Mail} title={email} onPress={() => openLink(`mailto:${encodeURIComponent(email)}`)} />
+          )}
+          {!!order.address && <ListRow icon={MapPin} title={order.address} />}
+        </Section>
+      )}
+    </Column>
+  );
+}
+
+function Money({ order }: { order: OrderDetail }) {
+  const { money, dateTime } = useFormat();
+  const owed = owedCents(order);
+  return (
+    <Column pad={4} gap={5}>
+      <Column gap={1}>
+        {order.subtotalCents !== order.totalCents && <Figure label="Subtotal" value={money(order.subtotalCents)} />}
+        {order.discountCents > 0 && <Figure label="Discount" value={money(-order.discountCents)} />}
+        {order.taxCents > 0 && (
+          <Figure label={order.pricesIncludeTax ? 'Tax included' : 'Tax'} value={money(order.taxCents)} />
+        )}
+        {order.deliveryFeeCents > 0 && <Figure label="Delivery" value={money(order.deliveryFeeCents)} />}
+        <Figure strong label="Total" value={money(order.totalCents)} />
+        {owed > 0 && owed < order.totalCents && <Figure label="Still owed" value={money(owed)} />}
+      </Column>
+      {order.payments.length > 0 && (
+        <Section title="Payments" rows>
+          {order.payments.map(({ tender, amountCents, memberName, at }, position) => (
+            <ListRow
+              key={position}
+              title={memberName === null ? 'Paid online' : TENDER_NAMES[tender]}
+              subtitle={`${dateTime(at)} · ${memberName ?? order.paymentRef}`}
+              value={money(amountCents)}
+            />
+          ))}
+        </Section>
+      )}
+    </Column>
+  );
+}

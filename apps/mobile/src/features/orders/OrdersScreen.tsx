@@ -1,0 +1,63 @@
+import { sumOf } from '@retail-merchant/core/collections';
+import { ORDER_STATUSES, type Order, type OrderStatus } from '@retail-merchant/core/orders';
+import { countOf } from '@retail-merchant/core/text';
+import { router, useLocalSearchParams } from 'expo-router';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useFormat, useList } from '@/data';
+import { Empty, ListDetail, ListRow, PagedList, Pill, Screen, Tabs, useOpenRow } from '@/ui';
+import { OrderScreen } from './OrderScreen';
+import { paymentPill, STATUS_PILLS } from './words';
+
+const TABS = ORDER_STATUSES.map((value) => ({ value, label: STATUS_PILLS[value].label }));
+
+const EMPTY: Record<OrderStatus, { title: string; hint: string }> = {
+  pending: { title: 'No orders are waiting', hint: 'A shopper’s order appears here the moment it is placed.' },
+  completed: {
+    title: 'No completed orders yet',
+    hint: 'Sales from the Sell tab and orders that you complete are kept here.',
+  },
+  canceled: { title: 'No canceled orders', hint: 'Orders that you cancel are kept here, with the reason.' },
+};
+
+export function OrdersScreen() {
+  const asked = useLocalSearchParams().status;
+  const status = ORDER_STATUSES.find((known) => known === asked) ?? 'pending';
+  const orders = useList('orders.byStatus', { status });
+  const { open, openId } = useOpenRow((id) => `/order/${id}`);
+  const tabs = (
+    <Tabs label="Status" choices={TABS} value={status} onChange={(chosen) => router.setParams({ status: chosen })} />
+  );
+  return (
+    <ListDetail
+      detail={openId && <OrderScreen key={openId} id={openId} />}
+      placeholder={<Empty icon={ReceiptText} title="Pick an order" />}
+    >
+      <Screen title="Orders" band={tabs}>
+        <PagedList
+          key={status}
+          from={orders}
+          keyOf={(order) => order.id}
+          empty={<Empty icon={ReceiptText} {...EMPTY[status]} />}
+          row={(order) => <OrderRow order={order} selected={order.id === openId} onPress={() => open(order.id)} />}
+        />
+      </Screen>
+    </ListDetail>
+  );
+}
+
+function OrderRow({ order, ...row }: { order: Order; selected?: boolean; onPress(): void }) {
+  const format = useFormat();
+  const items = countOf(
+    sumOf(order.lines, (line) => line.qty),
+    'item',
+  );
+  return (
+    <ListRow
+      {...row}
+      title={`#${order.number} · ${order.customerName ?? 'Walk-in'}`}
+      subtitle={`${format.age(order.createdAt)} · ${items} · ${order.channel === 'online' ? 'Online' : 'In store'}`}
+      value={format.money(order.totalCents)}
+      trailing={<Pill {...paymentPill(order)} />}
+    />
+  );
+}

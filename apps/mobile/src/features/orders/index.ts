@@ -1,0 +1,2 @@
+export { useSale } from './useSale';
+export { TILL_TENDERS } from './words';

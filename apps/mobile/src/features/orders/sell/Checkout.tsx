@@ -1,0 +1,69 @@
+import { sumOf } from '@retail-merchant/core/collections';
+import { priceCart, type Cart, type Tender } from '@retail-merchant/core/orders';
+import { countOf } from '@retail-merchant/core/text';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useState } from 'react';
+import { isRefusal, useFormat, useStore } from '@/data';
+import { buzz } from '@/device/buzz';
+import { Button, Figure, Halves, Notice } from '@/ui';
+import { useSale } from '../useSale';
+import { TILL_TENDERS } from '../words';
+import { refreshPrices, removeSold, useCart } from './cart';
+
+export function Checkout({ onSold }: { onSold(): void }) {
+  const { money } = useFormat();
+  const { tax } = useStore();
+  const cart = useCart();
+  const { sell, paying } = useSale();
+  /** What became of the last try. It stands until the cart changes. */
+  const [outcome, setOutcome] = useState<{ cart: Cart; tone: 'success' | 'danger'; message: string }>();
+  const report = (tone: 'success' | 'danger', message: string) =>
+    setOutcome({ cart: useCart.getState(), tone, message });
+
+  async function pay(tender: Tender) {
+    try {
+      const order = await sell(useCart.getState(), tender);
+      if (!order) return;
+      buzz();
+      removeSold(order.lines);
+      report('success', `Sold for ${money(order.totalCents)} · Order #${order.number}`);
+      onSold();
+    } catch (error) {
+      if (!isRefusal(error, 'PAYMENT_MISMATCH')) return report('danger', (error as Error).message);
+      await refreshPrices().catch(() => undefined);
+      report('danger', 'A price has changed, so nothing was sold. Check the new total.');
+    }
+  }
+
+  const priced = priceCart(cart, tax);
+  const current = outcome?.cart === cart ? outcome : undefined;
+  return (
+    <>
+      {current && <Notice tone={current.tone}>{current.message}</Notice>}
+      {!tax.pricesIncludeTax && priced.taxCents > 0 && <Figure label="Tax" value={money(priced.taxCents)} />}
+      {(cart.length > 0 || !current) && (
+        <Figure
+          strong
+          label={countOf(
+            sumOf(cart, (line) => line.qty),
+            'item',
+          )}
+          value={money(priced.totalCents)}
+        />
+      )}
+      <Halves>
+        {TILL_TENDERS.map(({ value, label }) => (
+          <Button
+            key={value}
+            label={label}
+            icon={value === 'cash' ? Banknote : CreditCard}
+            busy={paying === value}
+            disabled={cart.length === 0}
+            onPress={() => pay(value)}
+          />
+        ))}
+      </Halves>
+    </>
+  );
+}

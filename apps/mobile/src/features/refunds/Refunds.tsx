@@ -1,0 +1,39 @@
+import type { Tender } from '@retail-merchant/core/orders';
+import type { Refund } from '@retail-merchant/core/refunds';
+import { useCan, useCommand, useFormat, useList } from '@/data';
+import { Button, Column, Notice, toastFailure } from '@/ui';
+
+const HOW: Record<Tender, string> = { cash: 'in cash', card: 'to their card', other: 'the way they paid' };
+
+/** An order's refunds. The app moves no money, so each says what to hand back, and how. */
+export function Refunds({ orderId }: { orderId: string }) {
+  return useList('refunds.forOrder', { orderId }).data?.map((refund) => (
+    <RefundNotice key={refund.id} refund={refund} />
+  ));
+}
+
+function RefundNotice({ refund }: { refund: Refund }) {
+  const { money, dateTime } = useFormat();
+  const retry = useCommand('refunds.retry');
+  const mayRetry = useCan()('refunds');
+  if (refund.status === 'pending') return <Notice tone="accent">{`Refunding ${money(refund.amountCents)}…`}</Notice>;
+  if (refund.status === 'succeeded') {
+    const shares = refund.tenders.map(({ tender, amountCents }) => `${money(amountCents)} ${HOW[tender]}`);
+    return (
+      <Notice tone="success">{`Refund of ${dateTime(refund.createdAt)}: hand back ${shares.join(' and ')}.`}</Notice>
+    );
+  }
+  return (
+    <Column gap={2}>
+      <Notice>{`The refund of ${money(refund.amountCents)} has not gone through. ${refund.failure}`}</Notice>
+      {mayRetry && (
+        <Button
+          kind="secondary"
+          label="Retry refund"
+          busy={retry.isRunning}
+          onPress={() => retry.run({ id: refund.id }).catch(toastFailure)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,2 @@
+export { ScanPanel } from './ScanPanel';
+export { useScannerAwareField } from './useScannerAwareField';

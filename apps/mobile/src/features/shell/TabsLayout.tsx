@@ -1,0 +1,12 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { TabBar, useIsWide } from '@/ui';
+import { useDestinations } from './destinations';
+
+export function TabsLayout() {
+  return <Tabs screenOptions={{ headerShown: false }} backBehavior="history" tabBar={() => <PhoneTabBar />} />;
+}
+
+function PhoneTabBar() {
+  const tabs = useDestinations();
+  return useIsWide() ? null : <TabBar tabs={tabs} />;
+}

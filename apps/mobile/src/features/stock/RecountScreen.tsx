@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { useList } from '@/data';
+import { Empty, PagedList, Screen } from '@/ui';
+import { VariantRow } from '../catalog';
+
+export function RecountScreen() {
+  const hint = 'When a sale has to correct a count, the item waits here until someone counts it on the shelf.';
+  return (
+    <Screen title="Recount list" subtitle="Sold while the count said there were none left" back="/more">
+      <PagedList
+        from={useList('stock.recountList', {})}
+        keyOf={(variant) => variant.id}
+        empty={<Empty icon={ClipboardCheck} title="Nothing to recount" hint={hint} />}
+        row={(variant) => <VariantRow variant={variant} onPress={() => router.push(`/stock/${variant.id}`)} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { Linking } from 'react-native';
+import { useSession } from '@/data';
+import { openApp, serverUrl, stockedStore } from './testing/app';
+
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+describe('the main screens show the server’s data', () => {
+  let store;
+  beforeAll(async () => {
+    store = await stockedStore();
+  });
+
+  test.each([
+    ['/', 'Sales today'],
+    ['/orders', '#1 · Ana'],
+    ['/order/:order', 'Complete and take $25.00 by cash'],
+    ['/sell', '18 in stock'],
+    ['/products', 'Stoneware mug'],
+    ['/product/:product', 'MUG-1 · 4006381333931'],
+    ['/product/:product/edit', 'Track stock'],
+    ['/product/new', 'Add option'],
+    ['/import', 'Choose a CSV file'],
+    ['/stock', 'MUG-1'],
+    ['/stock/:variant', 'Low at 5 · 2 more held for orders'],
+    ['/stock/recount', 'Nothing to recount'],
+    ['/alerts', 'New order #1'],
+    ['/channel', 'Replace the key'],
+    ['/more', 'Owner · Corner Shop'],
+  ])('%s', async (route, text) => {
+    const ids = { order: store.order.id, product: store.product.id, variant: store.product.variants[0].id };
+    await openApp(
+      route.replace(/:(\w+)/, (_, name) => ids[name]),
+      store.session,
+    );
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+});
+
+test('a phone is pointed at its server, and a new account arrives at Create Store', async () => {
+  await openApp('/sign-up', { chosenServerUrl: undefined });
+  await press('Set the server address');
+  fireEvent.changeText(screen.getByLabelText('Server address'), `${serverUrl}/elsewhere`);
+  await press('Connect');
+  expect(await screen.findByText(/No Retail Merchant server answers/)).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Server address'), serverUrl.replace('http://', ''));
+  await press('Connect');
+
+  fireEvent.changeText(await screen.findByLabelText('Email'), `${crypto.randomUUID()}@example.com`);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  await press('Sign up');
+  expect(await screen.findByText('Create your store')).toBeOnTheScreen();
+  expect(useSession.getState().chosenServerUrl).toBe(serverUrl);
+});
+
+test('a label that stays in view for 25 frames counts once, and again once it has left and come back', async () => {
+  await openApp('/sell', (await stockedStore()).session);
+  await press('Scan');
+  const { onBarcodeScanned } = (await screen.findByLabelText('Camera')).findByType('CameraView').props;
+  const showLabel = () =>
+    act(async () => Array.from({ length: 25 }, () => onBarcodeScanned({ data: '4006381333931' })));
+
+  await showLabel();
+  expect(await screen.findByLabelText('Quantity of Stoneware mug')).toHaveDisplayValue('1');
+  await act(() => new Promise((resolve) => setTimeout(resolve, 1300)));
+  await showLabel();
+  await screen.findByText('Cart (2)');
+  await press('Cash');
+  expect(await screen.findByText('Sold for $25.00 · Order #2')).toBeOnTheScreen();
+});
+
+test('a keyboard-type scanner is heard with no field in focus', async () => {
+  await openApp('/sell', (await stockedStore()).session);
+  const listener = await screen.findByTestId('keyboard-scanner', { includeHiddenElements: true });
+  await act(async () => listener.props.onSubmitEditing({ nativeEvent: { text: 'mug-1' } }));
+  expect(await screen.findByText('Cart (1)')).toBeOnTheScreen();
+});
+
+test('with the camera denied there is a field for the code, and a link to Settings', async () => {
+  useCameraPermissions()[1].mockResolvedValueOnce({ granted: false });
+  await openApp('/stock', (await stockedStore()).session);
+  await press('Scan');
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  fireEvent.changeText(screen.getByLabelText('Code'), 'MUG-1');
+  await press('Use this code');
+  expect(await screen.findByText('How many came in')).toBeOnTheScreen();
+});

@@ -1,0 +1,46 @@
+import { call } from '@retail-merchant/client';
+import { act, configure } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+import { queryClient, useSession } from '@/data';
+
+export const serverUrl = process.env.TEST_SERVER_URL;
+
+// A screen is compiled when it is first shown, which on a cold cache takes far longer than showing it.
+configure({ asyncUtilTimeout: 90_000 });
+// A real server answers when it will, not inside `act`.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+// The cache's clean-up timers would keep Jest waiting for minutes.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
+
+/** A store with one product and one pending order, made through the API. */
+export async function stockedStore() {
+  const email = `${crypto.randomUUID()}@example.com`;
+  const account = await call({ serverUrl }, 'auth.signUp', { email, password: 'correct horse' });
+  const details = { name: 'Corner Shop', currency: 'USD', timezone: 'America/Chicago', address: '' };
+  const { id: storeId } = await call({ serverUrl, token: account.token }, 'stores.create', details);
+  const asOwner = (name, input = {}) => call({ serverUrl, token: account.token, storeId }, name, input);
+  const variants = [{ sku: 'MUG-1', barcode: '4006381333931', priceCents: 1250, stock: 20 }];
+  const product = await asOwner('products.create', { name: 'Stoneware mug', variants });
+  const { key } = await asOwner('stores.rotateChannelKey');
+  const asChannel = (name, input) => call({ serverUrl, token: key }, name, { storeId, ...input });
+  const order = await asChannel('shopper.order', {
+    customer: { name: 'Ana', phone: '3125550142' },
+    lines: [{ sku: 'MUG-1', qty: 2 }],
+  });
+  return { session: { account, storeId }, asOwner, asChannel, product, order };
+}
+
+/** The whole app at a URL, signed in if a session is given. */
+export async function openApp(initialUrl, session = {}) {
+  queryClient.clear();
+  useSession.setState({ chosenServerUrl: serverUrl, ...session }, true);
+  // The router's helper turns fake timers on, which a real server's answers cannot wait for.
+  const useFakeTimers = jest.spyOn(jest, 'useFakeTimers').mockImplementation();
+  renderRouter(`${__dirname}/../app`, { initialUrl });
+  useFakeTimers.mockRestore();
+  jest.useRealTimers();
+  // Ends the render's `act`, which would otherwise hold back every later update if something suspended in it.
+  await act(async () => undefined);
+}

@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { Loaded, Loading, type Loadable } from './states';
+
+interface ListProps<Item> {
+  keyOf(item: Item): string;
+  row(item: Item): ReactElement;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  empty?: ReactElement | null;
+  columns?: number;
+  onEndReached?: () => void;
+}
+
+/** Draws only the rows in view, however many there are. */
+export function List<Item>({
+  items,
+  keyOf,
+  row,
+  header,
+  footer,
+  empty,
+  columns,
+  onEndReached,
+}: ListProps<Item> & { items: readonly Item[] }) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => row(item)}
+      numColumns={columns}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      keyboardShouldPersistTaps="handled"
+      // New rows arrive at the top, and should be seen arriving.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+export interface Paged<Item> extends Loadable<Item[]> {
+  loadMore(): void;
+  isLoadingMore: boolean;
+}
+
+/** A list from the server, with its loading, error and empty states, that fetches the next page near its end. */
+export function PagedList<Item>({ from, ...props }: ListProps<Item> & { from: Paged<Item>; empty: ReactElement }) {
+  return (
+    <Loaded from={from}>
+      {(items) =>
+        items.length === 0 && !props.header ? (
+          props.empty
+        ) : (
+          <List
+            items={items}
+            onEndReached={from.loadMore}
+            footer={from.isLoadingMore ? <Loading /> : null}
+            {...props}
+          />
+        )
+      }
+    </Loaded>
+  );
+}
