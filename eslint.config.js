@@ -33,6 +33,8 @@ export default defineConfig(
       '@typescript-eslint/no-unsafe-return': 'error',
     },
   },
+  // Playwright finds a fixture's needs by its destructuring, an empty one included.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['packages/core/src/**'],
     ignores: TESTS,

@@ -1,7 +1,7 @@
+import assert from 'node:assert/strict';
 import { call, type CallOptions, type Connection, type Request } from '@retail-merchant/client';
 import { contract, Refusal, type CallName, type Input, type Output } from '@retail-merchant/core';
 import type { Permission } from '@retail-merchant/core/access';
-import { expect } from 'vitest';
 import { insertRows, newId, toJson } from '../platform/index';
 import type { TestServer } from './server';
 
@@ -11,14 +11,18 @@ export const PASSWORD = 'correct horse battery';
 export function callerFor(connection: Connection) {
   async function checkedCall<Name extends CallName>(name: Name, request: Request<Name>, options?: CallOptions) {
     const answer = await call(connection, name, request, options);
-    expect(contract[name].output.parse(answer)).toEqual(answer);
+    assert.deepEqual(contract[name].output.parse(answer), answer);
     return answer;
   }
   return { ...connection, call: checkedCall };
 }
 
 export async function signUp(server: Pick<TestServer, 'url'>, email = `${newId()}@example.com`) {
-  const account = await callerFor({ serverUrl: server.url }).call('auth.signUp', { email, password: PASSWORD });
+  const account = await callerFor({ serverUrl: server.url }).call('auth.signUp', {
+    email,
+    password: PASSWORD,
+    name: 'Robin',
+  });
   return { ...callerFor({ serverUrl: server.url, token: account.token }), ...account, email };
 }
 
@@ -53,6 +57,8 @@ export async function openShop(server: TestServer, details: Partial<Input<'store
     ...owner,
     store,
     channel,
+    userId: account.userId,
+    email: account.email,
 
     /** A product with one variant, named after its SKU. */
     async addItem(sku: string, draft: Partial<VariantDraft> = {}) {
