@@ -30,7 +30,7 @@ describe('the main screens show the server’s data', () => {
     ['/more', 'Owner · Corner Shop'],
   ])('%s', async (route, text) => {
     const ids = { order: store.order.id, product: store.product.id, variant: store.product.variants[0].id };
-    await openApp(
+    openApp(
       route.replace(/:(\w+)/, (_, name) => ids[name]),
       store.session,
     );
@@ -39,7 +39,7 @@ describe('the main screens show the server’s data', () => {
 });
 
 test('a phone is pointed at its server, and a new account arrives at Create Store', async () => {
-  await openApp('/sign-up', { chosenServerUrl: undefined });
+  openApp('/sign-up', { chosenServerUrl: undefined });
   await press('Set the server address');
   fireEvent.changeText(screen.getByLabelText('Server address'), `${serverUrl}/elsewhere`);
   await press('Connect');
@@ -55,7 +55,7 @@ test('a phone is pointed at its server, and a new account arrives at Create Stor
 });
 
 test('a label that stays in view for 25 frames counts once, and again once it has left and come back', async () => {
-  await openApp('/sell', (await stockedStore()).session);
+  openApp('/sell', (await stockedStore()).session);
   await press('Scan');
   const { onBarcodeScanned } = (await screen.findByLabelText('Camera')).findByType('CameraView').props;
   const showLabel = () =>
@@ -71,7 +71,7 @@ test('a label that stays in view for 25 frames counts once, and again once it ha
 });
 
 test('a keyboard-type scanner is heard with no field in focus', async () => {
-  await openApp('/sell', (await stockedStore()).session);
+  openApp('/sell', (await stockedStore()).session);
   const listener = await screen.findByTestId('keyboard-scanner', { includeHiddenElements: true });
   await act(async () => listener.props.onSubmitEditing({ nativeEvent: { text: 'mug-1' } }));
   expect(await screen.findByText('Cart (1)')).toBeOnTheScreen();
@@ -79,7 +79,7 @@ test('a keyboard-type scanner is heard with no field in focus', async () => {
 
 test('with the camera denied there is a field for the code, and a link to Settings', async () => {
   useCameraPermissions()[1].mockResolvedValueOnce({ granted: false });
-  await openApp('/stock', (await stockedStore()).session);
+  openApp('/stock', (await stockedStore()).session);
   await press('Scan');
   await press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();

@@ -1,13 +1,14 @@
 import { call } from '@retail-merchant/client';
-import { act, configure } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { configure, render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import { queryClient, useSession } from '@/data';
 
 export const serverUrl = process.env.TEST_SERVER_URL;
 
 // A screen is compiled when it is first shown, which on a cold cache takes far longer than showing it.
-configure({ asyncUtilTimeout: 90_000 });
+configure({ asyncUtilTimeout: 60_000 });
 // A real server answers when it will, not inside `act`.
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
@@ -33,14 +34,9 @@ export async function stockedStore() {
 }
 
 /** The whole app at a URL, signed in if a session is given. */
-export async function openApp(initialUrl, session = {}) {
+export function openApp(initialUrl, session = {}) {
   queryClient.clear();
   useSession.setState({ chosenServerUrl: serverUrl, ...session }, true);
-  // The router's helper turns fake timers on, which a real server's answers cannot wait for.
-  const useFakeTimers = jest.spyOn(jest, 'useFakeTimers').mockImplementation();
-  renderRouter(`${__dirname}/../app`, { initialUrl });
-  useFakeTimers.mockRestore();
-  jest.useRealTimers();
-  // Ends the render's `act`, which would otherwise hold back every later update if something suspended in it.
-  await act(async () => undefined);
+  // Not the router's `renderRouter`: it turns fake timers on, and a real server needs real ones.
+  render(<ExpoRoot context={getMockContext(`${__dirname}/../app`)} location={initialUrl} />);
 }
