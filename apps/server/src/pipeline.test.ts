@@ -77,7 +77,10 @@ describe('the live socket', () => {
 
     // Messages arrive in order, so once this one is in, anything earlier would be too.
     for (const each of [shop, other]) await each.call('stores.setTax', { pricesIncludeTax: true, rates: [] });
-    await expect.poll(() => [[...behindTheWheel.topics], [...elsewhere.topics]]).toEqual([['store'], ['store']]);
+    for (const { topics } of [behindTheWheel, elsewhere]) {
+      await expect.poll(() => topics.has('store')).toBe(true);
+      expect(['catalog', 'stock', 'orders', 'notifications'].filter((topic) => topics.has(topic))).toEqual([]);
+    }
   });
 
   test('is refused for a store that the caller is no member of', async () => {

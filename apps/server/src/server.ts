@@ -1,40 +1,46 @@
 import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { pino } from 'pino';
+import { pino, type DestinationStream } from 'pino';
 import { createFeatures, gate, type OutsideServices } from './features/index';
 import { migrations } from './migrations/index';
 import { openDatabase } from './platform/database/database';
 import { folderFileStore } from './platform/files';
 import { createHttpServer } from './platform/http/http-server';
 import { TopicBus } from './platform/live/topic-bus';
+import { createMailer } from './platform/mail';
 import { Pipeline } from './platform/pipeline/pipeline';
 import { createRateLimits } from './platform/rate-limits';
 import { loadSecret } from './platform/secrets';
-import { StartError, type Settings } from './platform/settings';
+import { localUrl, StartError, type Settings } from './platform/settings';
 
 export interface ServerOptions extends OutsideServices {
   /** The app's web build. Without it only the API is served. */
   webFolder?: string;
   clock?: () => Date;
+  logTo?: DestinationStream;
 }
 
 /** Puts the platform and the features together, and listens. */
 export async function startServer(settings: Settings, options: ServerOptions = {}) {
-  const log = pino({ level: settings.LOG_LEVEL });
+  const log = pino({ level: settings.LOG_LEVEL }, options.logTo);
+  const features = createFeatures(settings, options);
   await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
   const database = await openDatabase(settings, migrations, log);
+  let url = localUrl(settings.HOST, settings.PORT);
   const topics = new TopicBus(database);
   const pipeline = new Pipeline({
     database,
     topics,
     gate,
-    features: createFeatures(database, options),
+    features,
     clock: options.clock ?? (() => new Date()),
     services: {
       settings,
       log,
       files: folderFileStore(path.join(settings.DATA_DIR, 'files')),
+      mailer: createMailer(settings),
+      publicUrl: () => settings.PUBLIC_URL ?? url,
       rateLimits: createRateLimits(settings.RATE_LIMITS === 'on'),
       sessionSecret: await loadSecret(database, 'session'),
     },
@@ -55,12 +61,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     throw new StartError(`Port ${settings.PORT} is in use. Stop what is using it, or set PORT to another.`);
   }
+  url = localUrl(settings.HOST, (http.server.address() as AddressInfo).port);
   pipeline.jobs.start();
-  const { port } = http.server.address() as AddressInfo;
-  return { url: urlOf(settings.HOST, port), database, pipeline, stop };
-}
-
-function urlOf(host: string, port: number): string {
-  if (host === '0.0.0.0' || host === '::') return `http://localhost:${port}`;
-  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+  return { url, database, pipeline, stop };
 }

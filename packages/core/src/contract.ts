@@ -9,12 +9,13 @@ import { refundCalls } from './refunds/index';
 import { reportCalls } from './reports/index';
 import { shopperCalls } from './shopper/index';
 import { stockCalls } from './stock/index';
-import { storeCalls } from './stores/index';
+import { staffCalls, storeCalls } from './stores/index';
 
 /** Every call that the server answers. The server's routes and the app's client are both derived from it. */
 export const contract = {
   ...accountCalls,
   ...storeCalls,
+  ...staffCalls,
   ...photoCalls,
   ...stockCalls,
   ...catalogCalls,

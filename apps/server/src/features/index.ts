@@ -1,11 +1,12 @@
-import type { Database, Feature, Gate } from '../platform/index';
+import type { JSONWebKeySet } from 'jose';
+import type { Feature, Gate, Settings } from '../platform/index';
 import { accounts, admitUser, readToken } from './accounts/index';
 import { catalog } from './catalog/index';
 import { imports } from './imports/index';
 import { notifications } from './notifications/index';
 import { orders } from './orders/index';
 import { photos } from './photos/index';
-import { ledgerProvider, refunds, type RefundProvider } from './refunds/index';
+import { refunds, type RefundProvider } from './refunds/index';
 import { reports } from './reports/index';
 import { shopper } from './shopper/index';
 import { stock } from './stock/index';
@@ -13,20 +14,21 @@ import { admitChannel, admitMember, loadStore, stores } from './stores/index';
 
 /** The parts that stand for other companies. Each has a default that needs no account. */
 export interface OutsideServices {
+  appleKeys?: JSONWebKeySet;
   refundProvider?: RefundProvider;
 }
 
 /** A feature imports only those before it, and an event reaches its listeners in this order. */
-export function createFeatures(database: Database, outside: OutsideServices): Feature[] {
+export function createFeatures(settings: Settings, outside: OutsideServices): Feature[] {
   return [
-    accounts,
+    accounts(settings, outside.appleKeys),
     stores,
     photos,
     stock,
     catalog,
     imports,
     orders,
-    refunds(outside.refundProvider ?? ledgerProvider(database)),
+    refunds(outside.refundProvider),
     notifications,
     reports,
     shopper,

@@ -1,4 +1,3 @@
-export type { Database } from './database/database';
 export { paginate, wholeList } from './database/paging';
 export { prepared } from './database/prepared';
 export { containsText, insertRows, upsertRows } from './database/statements';
@@ -7,3 +6,4 @@ export { newId, newSecret, sha256 } from './ids';
 export type * from './pipeline/context';
 export { requireAccess } from './pipeline/gate';
 export { answeredOnce, handle, job, listen, type Feature, type Recall } from './pipeline/feature';
+export { StartError, type Settings } from './settings';

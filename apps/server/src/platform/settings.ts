@@ -15,6 +15,18 @@ const environment = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be the address that people open, such as https://shop.example.com' })
+    .transform((url) => url.replace(/\/+$/, ''))
+    .optional(),
+  TRUST_PROXY: z.string().optional(),
+  SIGN_UP: z.enum(['open', 'invite'], 'must be open or invite').default('open'),
+  SMTP_URL: z
+    .string()
+    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+    .optional(),
+  MAIL_FROM: z.string().default('Retail Merchant <no-reply@localhost>'),
+  APPLE_CLIENT_ID: z.string().optional(),
   CORS_ORIGIN: z.url('must be an origin, such as http://localhost:8081').optional(),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent').default('warn'),
 });
@@ -29,4 +41,10 @@ export function readSettings(variables: Record<string, string | undefined>): Set
   const result = environment.safeParse(given);
   if (result.success) return result.data;
   throw new StartError(result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`).join(' '));
+}
+
+/** Where the server listens, as a browser on its own machine would open it. */
+export function localUrl(host: string, port: number): string {
+  if (host === '0.0.0.0' || host === '::') return `http://localhost:${port}`;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }

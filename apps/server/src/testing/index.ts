@@ -1,3 +1,4 @@
 export * from './live';
 export * from './server';
 export * from './shop';
+export * from './mail';

@@ -21,7 +21,10 @@ async function freshDatabaseUrl(): Promise<string | undefined> {
 }
 
 /** The real server, on a port and a database of its own, for the tests of one file. Only its clock is ours. */
-export function useServer(options: ServerOptions = {}, environment: Record<string, string> = {}) {
+export function useServer(
+  options: ServerOptions = {},
+  environment: Record<string, string> | (() => Record<string, string>) = {},
+) {
   let running: Awaited<ReturnType<typeof startServer>>;
   let settings: ReturnType<typeof readSettings>;
   let aheadMs = 0;
@@ -34,7 +37,7 @@ export function useServer(options: ServerOptions = {}, environment: Record<strin
       LOG_LEVEL: 'error',
       DATA_DIR: await mkdtemp(path.join(tmpdir(), 'retail-merchant-test-')),
       DATABASE_URL: await freshDatabaseUrl(),
-      ...environment,
+      ...(typeof environment === 'function' ? environment() : environment),
     });
     running = await startServer(settings, { ...options, clock });
   });
@@ -56,7 +59,7 @@ export function useServer(options: ServerOptions = {}, environment: Record<strin
     },
     setTime: (instant: string) => void (aheadMs = Date.parse(instant) - Date.now()),
     passTime: (milliseconds: number) => void (aheadMs += milliseconds),
-    runDueJobs: () => running.pipeline.jobs.runDue(),
+    services: () => running.pipeline.reading().services,
     async restart() {
       await running.stop();
       running = await startServer({ ...settings, PORT: Number(new URL(running.url).port) }, { ...options, clock });

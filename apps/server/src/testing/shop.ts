@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { call, type CallOptions, type Connection, type Request } from '@retail-merchant/client';
 import { contract, Refusal, type CallName, type Input, type Output } from '@retail-merchant/core';
 import type { Permission } from '@retail-merchant/core/access';
-import { insertRows, newId, toJson } from '../platform/index';
-import type { TestServer } from './server';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -17,14 +16,16 @@ export function callerFor(connection: Connection) {
   return { ...connection, call: checkedCall };
 }
 
-export async function signUp(server: Pick<TestServer, 'url'>, email = `${newId()}@example.com`) {
+export async function signUp(server: { url: string }, email = `${randomUUID()}@example.com`, name = 'Robin') {
   const account = await callerFor({ serverUrl: server.url }).call('auth.signUp', {
     email,
     password: PASSWORD,
-    name: 'Robin',
+    name,
   });
   return { ...callerFor({ serverUrl: server.url, token: account.token }), ...account, email };
 }
+
+type Account = Awaited<ReturnType<typeof signUp>>;
 
 export async function refusalOf(attempt: Promise<unknown>): Promise<Refusal> {
   const outcome = await attempt.then(
@@ -45,16 +46,24 @@ type VariantDraft = Input<'products.create'>['variants'][number];
 type Line = [variant: { id: string; sku: string }, qty: number];
 
 /** A new store, called as its Owner, with shorthands for what most tests need. */
-export async function openShop(server: TestServer, details: Partial<Input<'stores.create'>> = {}) {
-  const account = await signUp(server);
+export async function openShop(
+  server: { url: string },
+  details: Partial<Input<'stores.create'>> = {},
+  person?: Account,
+) {
+  const account = person ?? (await signUp(server));
   const defaults = { name: 'Corner Shop', currency: 'USD', timezone: 'America/Chicago', address: '1 Main Street' };
   const store = await account.call('stores.create', { ...defaults, ...details });
   const owner = callerFor({ serverUrl: server.url, token: account.token, storeId: store.id });
   const { key } = await owner.call('stores.rotateChannelKey', {});
   const channel = callerFor({ serverUrl: server.url, token: key });
 
+  const roleIdOf = async (name: string) =>
+    (await owner.call('staff.roles', {})).items.find((role) => role.name === name)?.id ?? '';
+
   return {
     ...owner,
+    roleIdOf,
     store,
     channel,
     userId: account.userId,
@@ -95,20 +104,17 @@ export async function openShop(server: TestServer, details: Partial<Input<'store
     },
 
     /** A member with a default role, by its name, or with exactly these flags. */
-    async addMember(role: 'Owner' | 'Manager' | 'Clerk' | 'Driver' | Permission[]) {
-      const { token, userId, email } = await signUp(server);
-      const id = newId();
-      await server.database.write(store.id, async (db) => {
-        const name = typeof role === 'string' ? role : id;
-        if (typeof role !== 'string') {
-          await insertRows(db, 'roles', [{ storeId: store.id, id, name, isOwner: 0, permissions: toJson(role) }]);
-        }
-        const roles = db.selectFrom('roles').select('id').where('storeId', '=', store.id);
-        const { id: roleId } = await roles.where('name', '=', name).executeTakeFirstOrThrow();
-        const member = { storeId: store.id, id, userId, email, name: email, roleId, createdAt: store.createdAt };
-        await insertRows(db, 'members', [{ ...member, status: 'active' }]);
-      });
-      return { ...callerFor({ serverUrl: server.url, token, storeId: store.id }), id, email };
+    async addMember(role: 'Owner' | 'Manager' | 'Clerk' | 'Driver' | Permission[], person?: Account) {
+      const { token, userId, email } =
+        person ?? (await signUp(server, undefined, typeof role === 'string' ? role : 'Helper'));
+      const roleId =
+        typeof role === 'string'
+          ? await roleIdOf(role)
+          : (await owner.call('staff.saveRole', { name: randomUUID(), permissions: role })).id;
+      const { id, inviteCode } = await owner.call('staff.invite', { email, roleId });
+      const member = callerFor({ serverUrl: server.url, token, storeId: store.id });
+      await member.call('invitations.accept', { inviteCode });
+      return { ...member, id, userId, email, roleId };
     },
   };
 }

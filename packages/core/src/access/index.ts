@@ -32,6 +32,13 @@ export function can(member: Rights, access: Access): boolean {
   return access.some((flag) => member.permissions.includes(flag));
 }
 
+/** Whether a member may invite or remove holders of a role. Nobody can hand out more than they have. */
+export function mayManage(member: Rights, role: Rights): boolean {
+  return (
+    member.isOwner || (!role.isOwner && can(member, 'staff') && role.permissions.every((flag) => can(member, flag)))
+  );
+}
+
 export function describeMissing(access: Access): string {
   if (access === 'owner') return 'Only an Owner can do this.';
   if (typeof access === 'string') return `This needs the “${access}” permission. Ask an Owner for it.`;

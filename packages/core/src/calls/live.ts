@@ -6,6 +6,7 @@ export const TOPIC_ACCESS = {
   /** Who may do what. The server checks its open sockets again whenever this is announced. */
   access: 'member',
   store: 'member',
+  activity: 'owner',
   catalog: PRODUCT_READERS,
   stock: PRODUCT_READERS,
   orders: ['orders', 'returns', 'deliveries', 'reports'],

@@ -30,6 +30,8 @@ const notification = z.object({
 });
 export type Notification = z.infer<typeof notification>;
 
+const preferences = z.object({ mutedKinds: z.array(z.enum(NOTIFICATION_KINDS)).max(NOTIFICATION_KINDS.length) });
+
 const notificationQuery = { scope: 'store', permission: ANY_FLAG, topics: ['notifications'] } as const;
 
 export const notificationCalls = {
@@ -38,6 +40,14 @@ export const notificationCalls = {
     ...notificationQuery,
     input: nothing,
     output: z.object({ count: z.int(), newest: notification.nullable() }),
+  }),
+  'notifications.preferences': query({ ...notificationQuery, input: nothing, output: preferences }),
+  'notifications.setPreferences': command({
+    scope: 'store',
+    permission: ANY_FLAG,
+    queueable: false,
+    input: preferences,
+    output: preferences,
   }),
   'notifications.markRead': command({
     scope: 'store',

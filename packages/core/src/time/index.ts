@@ -20,6 +20,8 @@ export function addDays(date: string, days: number): string {
 
 export const monthOf = (date: string) => date.slice(0, 7);
 
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
 export function addMilliseconds(instant: string, milliseconds: number): string {
   return new Date(Date.parse(instant) + milliseconds).toISOString();
 }

@@ -1,17 +1,18 @@
 import { signedOut } from '@retail-merchant/core';
+import { DAY_MS } from '@retail-merchant/core/time';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
-import { newId, prepared, type Reading, type User } from '../../platform/index';
+import { newId, prepared, type Reading, type User, type Writing } from '../../platform/index';
 
-const SESSION_MS = 90 * 24 * 60 * 60 * 1000;
+const SESSION_MS = 90 * DAY_MS;
 const ENDED = 'Your session has ended. Sign in again.';
 
 const signingKey = ({ services }: Reading) => Buffer.from(services.sessionSecret, 'base64url');
 
 /** Signing is asynchronous, so it is done before the transaction, which then only saves the row. */
-export async function draftSession(context: Reading, userId: string) {
+export async function draftSession(context: Reading, userId: string, device: string) {
   const expiry = new Date(Date.parse(context.now) + SESSION_MS);
-  const row = { id: newId(), userId, createdAt: context.now, expiresAt: expiry.toISOString() };
+  const row = { id: newId(), userId, device, createdAt: context.now, expiresAt: expiry.toISOString() };
   const token = await new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)
@@ -19,6 +20,19 @@ export async function draftSession(context: Reading, userId: string) {
     .setExpirationTime(expiry)
     .sign(signingKey(context));
   return { row, signedIn: { token, userId } };
+}
+
+export async function saveSession({ db }: Writing, { row, signedIn }: Awaited<ReturnType<typeof draftSession>>) {
+  await db.insertInto('sessions').values(row).execute();
+  return signedIn;
+}
+
+/** Ends every other session, and every reset link that is still out. */
+export async function replacePassword({ db, announceTo }: Writing, user: User, passwordHash: string) {
+  await db.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
+  await db.deleteFrom('sessions').where('userId', '=', user.id).where('id', '!=', user.sessionId).execute();
+  await db.deleteFrom('passwordResets').where('userId', '=', user.id).execute();
+  announceTo(user.id, 'access');
 }
 
 // A good signature stays good. Expiry and revocation are read from the session's row on every call.

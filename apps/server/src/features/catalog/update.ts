@@ -1,8 +1,10 @@
 import { conflict, invalid, notFound, type ParsedInput } from '@retail-merchant/core';
 import { skuKey } from '@retail-merchant/core/catalog';
 import { indexBy, repeatedPositions } from '@retail-merchant/core/collections';
+import { formatMoney } from '@retail-merchant/core/money';
 import { handle, newId, requireAccess, upsertRows, type StoreWriting } from '../../platform/index';
-import { listedVariants, StockLedger, type ListedVariantRow } from '../stock/index';
+import { listedVariants, logStockChange, nameOf, StockLedger, type ListedVariantRow } from '../stock/index';
+import { logActivity } from '../stores/index';
 import { openStock } from './create';
 import { loadProduct, recallProduct } from './queries';
 import { productColumns, variantRow } from './rows';
@@ -41,6 +43,7 @@ export const updateProduct = handle('products.update', {
       .execute();
     await saveVariants(tx, edit.id, matches, leftOut);
     await saveStock(tx, matches, leftOut);
+    await logPriceChanges(tx, matches);
     tx.announce('catalog');
     return loadProduct(tx, edit.id);
   },
@@ -119,7 +122,23 @@ async function saveStock(tx: StoreWriting, matches: Match[], leftOut: ListedVari
     ledger.configure(saved, draft);
     if (!draft.tracked || draft.stock === undefined || draft.stock === saved.stock) continue;
     requireAccess(tx.member, 'stock');
-    ledger.move(saved, { delta: draft.stock - saved.stock, reason: 'count' });
+    const delta = draft.stock - saved.stock;
+    ledger.move(saved, { delta, reason: 'count' });
+    await logStockChange(tx, saved, 'count', delta);
   }
   await ledger.save();
+}
+
+function logPriceChanges(tx: StoreWriting, matches: Match[]) {
+  const money = (cents: number) => formatMoney(cents, tx.store.currency, 'en');
+  const entries = matches.flatMap(({ saved, draft }) =>
+    saved && saved.priceCents !== draft.priceCents
+      ? {
+          kind: 'price' as const,
+          subject: nameOf(saved),
+          change: `From ${money(saved.priceCents)} to ${money(draft.priceCents)}`,
+        }
+      : [],
+  );
+  return logActivity(tx, ...entries);
 }

@@ -1,5 +1,13 @@
 import type { Feature } from '../../platform/index';
 import { alertLowStock, alertNewOrder } from './alerts';
-import { countUnread, listNotifications, markRead } from './inbox';
+import { countUnread, getPreferences, listNotifications, markRead, setPreferences } from './inbox';
 
-export const notifications: Feature = [alertLowStock, alertNewOrder, listNotifications, countUnread, markRead];
+export const notifications: Feature = [
+  alertLowStock,
+  alertNewOrder,
+  listNotifications,
+  countUnread,
+  markRead,
+  getPreferences,
+  setPreferences,
+];

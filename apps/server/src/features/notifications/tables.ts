@@ -1,11 +1,19 @@
-import type { Notification } from '@retail-merchant/core/notifications';
+import type { Notification, NotificationKind } from '@retail-merchant/core/notifications';
+import type { Json } from '../../platform/index';
 
 export type NotificationRow = Omit<Notification, 'read'>;
+
+export interface InboxRow {
+  storeId: string;
+  memberId: string;
+  /** Ids are ordered by time, so one mark says all that a member has read. */
+  readThroughId: string;
+  mutedKinds: Json<NotificationKind[]>;
+}
 
 declare module '../../platform/database/tables' {
   interface Tables {
     notifications: NotificationRow;
-    /** Ids are ordered by time, so one mark says all that a member has read. */
-    notificationMarks: { storeId: string; memberId: string; readThroughId: string };
+    inboxes: InboxRow;
   }
 }

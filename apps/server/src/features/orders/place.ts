@@ -6,7 +6,7 @@ import { priceBasket, rateOf, settleInFull, type Order, type Tender } from '@ret
 import { formatCount } from '@retail-merchant/core/text';
 import { localDate } from '@retail-merchant/core/time';
 import { flag, insertRows, newId, toJson, type StoreWriting } from '../../platform/index';
-import { nameOf, requireStock, StockLedger, type ListedVariantRow } from '../stock/index';
+import { logStockChange, nameOf, requireStock, StockLedger, type ListedVariantRow } from '../stock/index';
 import { changeCounts } from './counts';
 import { insertPayments } from './lifecycle';
 import type { OrderLineRow, OrderRecord, OrderRow } from './tables';
@@ -126,8 +126,10 @@ async function takeStock(tx: StoreWriting, order: OrderRow, wanted: readonly Wan
   for (const { variant, qty } of wanted.filter((line) => line.variant.tracked)) {
     // Only "Correct count and sell" gets here with a shortfall.
     if (qty > variant.stock) {
-      ledger.move(variant, { ...cause, delta: qty - variant.stock, reason: 'count', note: 'Corrected to sell' });
+      const delta = qty - variant.stock;
+      ledger.move(variant, { ...cause, delta, reason: 'count', note: 'Corrected to sell' });
       ledger.askForRecount(variant);
+      await logStockChange(tx, variant, 'count', delta);
     }
     ledger.move(variant, { ...cause, delta: -qty, reason: 'sale' });
     if (order.status === 'pending') ledger.hold(variant, qty);

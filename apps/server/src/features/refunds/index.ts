@@ -4,15 +4,15 @@ import type { RefundProvider } from './provider';
 import { loadRefund, presentRefund, refundsOfOrder, startRefund, updateRefund } from './records';
 import { sendRefund } from './send';
 
-export { ledgerProvider, type RefundProvider } from './provider';
+export type { RefundProvider } from './provider';
 
-export const refunds = (provider: RefundProvider): Feature => [
+export const refunds = (provider: RefundProvider | undefined): Feature => [
   sendRefund(provider),
 
   listen('order.canceled', async (tx, order) => {
     if (order.paidCents === 0) return;
     requireAccess(tx.member, 'refunds');
-    await startRefund(tx, order.id, order.paidCents);
+    await startRefund(tx, order, order.paidCents);
   }),
 
   handle('refunds.retry', {

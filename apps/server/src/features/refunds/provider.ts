@@ -1,4 +1,4 @@
-import { newId, type Database } from '../../platform/index';
+import { newId, type JobContext } from '../../platform/index';
 
 export interface RefundRequest {
   paymentRef: string;
@@ -12,10 +12,10 @@ export interface RefundProvider {
 }
 
 /** Moves no money. It writes the refund down, and the app tells staff what to hand back. */
-export function ledgerProvider(database: Database): RefundProvider {
+export function ledgerProvider(write: JobContext['write']): RefundProvider {
   return {
     refund: (request) =>
-      database.write(request.idempotencyKey, async (db) => {
+      write(async (db) => {
         await db
           .insertInto('refundLedger')
           .values({ ...request, id: `re_${newId()}` })

@@ -1,6 +1,9 @@
 import { notFound } from '@retail-merchant/core';
+import { formatMoney } from '@retail-merchant/core/money';
 import { splitRefund, type Refund } from '@retail-merchant/core/refunds';
 import { fromJson, insertRows, newId, toJson, type StoreReading, type StoreWriting } from '../../platform/index';
+import type { OrderRecord } from '../orders/index';
+import { logActivity } from '../stores/index';
 import type { RefundRow } from './tables';
 
 const refundsOf = ({ db, store }: StoreReading) => db.selectFrom('refunds').selectAll().where('storeId', '=', store.id);
@@ -23,7 +26,8 @@ export async function updateRefund(tx: StoreWriting, id: string, changes: Partia
 }
 
 /** Commits the debt to the shopper. The provider is called afterwards, with this record's id as its key. */
-export async function startRefund(tx: StoreWriting, orderId: string, amountCents: number): Promise<RefundRow> {
+export async function startRefund(tx: StoreWriting, order: OrderRecord, amountCents: number): Promise<RefundRow> {
+  const orderId = order.id;
   const payments = await tx.db
     .selectFrom('payments')
     .select(['tender', 'amountCents'])
@@ -46,6 +50,11 @@ export async function startRefund(tx: StoreWriting, orderId: string, amountCents
     refundedOn: null,
   };
   await insertRows(tx.db, 'refunds', [refund]);
+  await logActivity(tx, {
+    kind: 'refund',
+    subject: `Order #${order.number}`,
+    change: `Refunded ${formatMoney(amountCents, tx.store.currency, 'en')}`,
+  });
   await tx.enqueue('refund.send', { refundId: refund.id });
   tx.announce('orders');
   return refund;

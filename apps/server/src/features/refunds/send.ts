@@ -2,14 +2,15 @@ import { localDate } from '@retail-merchant/core/time';
 import pTimeout from 'p-timeout';
 import { job } from '../../platform/index';
 import { addRefunded, loadOrder } from '../orders/index';
-import type { RefundProvider } from './provider';
+import { ledgerProvider, type RefundProvider } from './provider';
 import { loadRefund, updateRefund } from './records';
 
 const PROVIDER_TIMEOUT_MS = 20_000;
 
 /** A failure is shown to staff, who decide when to retry. Only a crash makes the job itself run again. */
-export const sendRefund = (provider: RefundProvider) =>
-  job('refund.send', async ({ transact, services }, { refundId }) => {
+export const sendRefund = (outsideProvider: RefundProvider | undefined) =>
+  job('refund.send', async ({ transact, write, services }, { refundId }) => {
+    const provider = outsideProvider ?? ledgerProvider(write);
     const request = await transact(async (tx) => {
       const { status, orderId, amountCents } = await loadRefund(tx, refundId);
       if (status !== 'pending') return null;

@@ -1,6 +1,7 @@
 import { conflict, invalid, LIMITS } from '@retail-merchant/core';
 import { formatCount } from '@retail-merchant/core/text';
 import { handle } from '../../platform/index';
+import { logStockChange } from './activity';
 import { StockLedger } from './ledger';
 import { loadVariant, nameOf, presentListedVariant, requireStock } from './variants';
 
@@ -21,6 +22,7 @@ export const adjustStock = handle('stock.adjust', {
     const ledger = new StockLedger(tx);
     ledger.move(variant, { delta, reason, note });
     await ledger.save();
+    await logStockChange(tx, variant, reason, delta);
     return presentListedVariant(tx, variant);
   },
 });

@@ -63,7 +63,7 @@ test('“Correct count and sell” counts in exactly the shortfall, under the se
 
   expect((await shop.call('stock.movements', { variantId: tea.id })).items).toMatchObject([
     { reason: 'sale', delta: -3, stockAfter: 0, orderNumber: 1 },
-    { reason: 'count', delta: 2, memberId: clerk.id, memberName: clerk.email },
+    { reason: 'count', delta: 2, memberId: clerk.id, memberName: 'Clerk' },
     { reason: 'received', delta: 1 },
   ]);
   expect((await shop.call('stock.recountList', {})).items).toMatchObject([{ sku: 'TEA' }]);

@@ -13,13 +13,14 @@ export function presentStore(row: StoreRow): Store {
     address: row.address,
     country: row.country,
     defaultThreshold: row.defaultThreshold,
+    returnWindowDays: row.returnWindowDays,
     tax: fromJson(row.tax),
     hasChannelKey: row.channelKeyHash !== null,
     createdAt: row.createdAt,
   };
 }
 
-const membershipsOf = (db: Db, userId: string) =>
+export const membershipsOf = (db: Db, userId: string) =>
   db
     .selectFrom('members as m')
     .innerJoin('stores as s', 's.id', 'm.storeId')

@@ -1,5 +1,5 @@
 import type { Permission } from '@retail-merchant/core/access';
-import type { Store, TaxSettings } from '@retail-merchant/core/stores';
+import type { ActivityKind, Store, TaxSettings } from '@retail-merchant/core/stores';
 import type { Flag, Json } from '../../platform/index';
 
 export interface StoreRow extends Omit<Store, 'tax' | 'hasChannelKey'> {
@@ -7,15 +7,17 @@ export interface StoreRow extends Omit<Store, 'tax' | 'hasChannelKey'> {
   channelKeyHash: string | null;
 }
 
-interface RoleRow {
+export interface RoleRow {
   storeId: string;
   id: string;
   name: string;
   isOwner: Flag;
   permissions: Json<Permission[]>;
+  /** Deleted, but kept for the former members who had it. */
+  retired: Flag;
 }
 
-interface MemberRow {
+export interface MemberRow {
   storeId: string;
   id: string;
   userId: string | null;
@@ -25,6 +27,21 @@ interface MemberRow {
   roleId: string;
   status: 'invited' | 'active' | 'removed';
   createdAt: string;
+  /** These four are set only while the member is invited. */
+  invitedBy: string | null;
+  inviteNonce: string | null;
+  inviteCodeHash: string | null;
+  inviteExpiresAt: string | null;
+}
+
+export interface ActivityRow {
+  storeId: string;
+  id: string;
+  kind: ActivityKind;
+  subject: string;
+  change: string;
+  memberId: string | null;
+  at: string;
 }
 
 declare module '../../platform/database/tables' {
@@ -32,5 +49,15 @@ declare module '../../platform/database/tables' {
     stores: StoreRow;
     roles: RoleRow;
     members: MemberRow;
+    activity: ActivityRow;
+  }
+}
+
+declare module '../../platform/pipeline/context' {
+  interface Events {
+    'member.removed': { memberId: string };
+  }
+  interface Jobs {
+    'staff.mailInvitation': { memberId: string };
   }
 }

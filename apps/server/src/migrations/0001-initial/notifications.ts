@@ -7,8 +7,8 @@ export async function notificationTables(schema: Schema) {
     { key: ['storeId', 'id'] },
   );
   await schema.table(
-    'notificationMarks',
-    { storeId: 'text', memberId: 'text', readThroughId: 'text' },
+    'inboxes',
+    { storeId: 'text', memberId: 'text', readThroughId: 'text', mutedKinds: 'text' },
     { key: ['storeId', 'memberId'], references: { members: 'memberId' } },
   );
 }

@@ -11,6 +11,7 @@ export async function storeTables(schema: Schema) {
       address: 'text',
       country: 'text?',
       defaultThreshold: 'integer',
+      returnWindowDays: 'integer',
       tax: 'text',
       channelKeyHash: 'text?',
       createdAt: 'text',
@@ -21,7 +22,7 @@ export async function storeTables(schema: Schema) {
 
   await schema.table(
     'roles',
-    { storeId: 'text', id: 'text', name: 'text', isOwner: 'integer', permissions: 'text' },
+    { storeId: 'text', id: 'text', name: 'text', isOwner: 'integer', permissions: 'text', retired: 'integer' },
     { key: ['storeId', 'id'] },
   );
 
@@ -35,11 +36,23 @@ export async function storeTables(schema: Schema) {
       name: 'text',
       roleId: 'text',
       status: 'text',
+      invitedBy: 'text?',
+      inviteNonce: 'text?',
+      inviteCodeHash: 'text?',
+      inviteExpiresAt: 'text?',
       createdAt: 'text',
     },
     { key: ['storeId', 'id'], references: { roles: 'roleId' } },
   );
   await schema.index('membersByUser', 'members', ['userId', 'storeId'], { unique: true });
+  await schema.index('membersByInviteCode', 'members', ['inviteCodeHash'], { unique: true });
+
+  await schema.table(
+    'activity',
+    { storeId: 'text', id: 'text', kind: 'text', subject: 'text', change: 'text', memberId: 'text?', at: 'text' },
+    { key: ['storeId', 'id'] },
+  );
+  await schema.index('activityByKind', 'activity', ['storeId', 'kind', 'id']);
 
   await schema.table(
     'photos',

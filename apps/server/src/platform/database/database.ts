@@ -6,7 +6,7 @@ import type { Engine } from './engine';
 import { Schema, type Migration } from './schema';
 import type { Db } from './tables';
 
-export interface Database extends Pick<Engine, 'reader' | 'broadcast' | 'onBroadcast' | 'close'> {
+export interface Database extends Pick<Engine, 'reader' | 'alsoLock' | 'broadcast' | 'onBroadcast' | 'close'> {
   /** Runs `work` in a transaction that holds the lock. It may wait on the database and on nothing else. */
   write<Result>(lockKey: string, work: (db: Db) => Promise<Result>): Promise<Result>;
 }
@@ -24,6 +24,7 @@ export async function openDatabase(settings: Settings, migrations: Migration[], 
   }
   return {
     reader: engine.reader,
+    alsoLock: engine.alsoLock,
     broadcast: engine.broadcast,
     onBroadcast: engine.onBroadcast,
     write: (lockKey, work) => queue.write(lockKey, work),

@@ -19,6 +19,8 @@ export interface Engine {
   laneOf(lockKey: string): string;
   /** The SQL that opens a transaction holding that lock. */
   beginSql(lockKey: string): string;
+  /** Takes one more lock in an open transaction. */
+  alsoLock(db: Db, lockKey: string): Promise<void>;
   withWriter(use: (db: Db) => Promise<void>): Promise<void>;
   /** Called inside the migration's transaction. */
   afterMigration?(): void;

@@ -4,6 +4,7 @@ import {
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
+  sql,
   type BinaryOperationNode,
   type CompiledQuery,
 } from 'kysely';
@@ -79,6 +80,10 @@ async function listen(url: string, log: Logger, onMessage: (message: string) => 
   };
 }
 
+// An advisory lock needs no row, and as a plain number it travels with the BEGIN.
+const lockSql = (lockKey: string) =>
+  `select pg_advisory_xact_lock(${createHash('sha256').update(lockKey).digest().readBigInt64BE()})`;
+
 export async function openPostgres(url: string, log: Logger): Promise<Engine> {
   const broadcasts = new EventEmitter<{ message: [string] }>();
   const stopListening = await listen(url, log, (message) => broadcasts.emit('message', message));
@@ -97,9 +102,8 @@ export async function openPostgres(url: string, log: Logger): Promise<Engine> {
     name: 'postgres',
     reader: db,
     laneOf: (lockKey) => lockKey,
-    // An advisory lock needs no row, and as a plain number it travels with the BEGIN.
-    beginSql: (lockKey) =>
-      `begin; select pg_advisory_xact_lock(${createHash('sha256').update(lockKey).digest().readBigInt64BE()})`,
+    beginSql: (lockKey) => `begin; ${lockSql(lockKey)}`,
+    alsoLock: async (writer, lockKey) => void (await sql.raw(lockSql(lockKey)).execute(writer)),
     withWriter: (use) => db.connection().execute(use),
     // Sent outside the command's transaction, where NOTIFY would make every store's commits take turns.
     broadcast: (message) => void pool.query('select pg_notify($1, $2)', [CHANNEL, message]).catch(warn),

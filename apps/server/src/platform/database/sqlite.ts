@@ -64,6 +64,8 @@ export function openSqlite(file: string): Engine {
     reader: kyselyOn(reading),
     laneOf: () => 'the one writer',
     beginSql: () => 'begin immediate',
+    // The one writer holds every lock.
+    alsoLock: async () => undefined,
     withWriter: (use) => use(writer),
     afterMigration: () => planForLargeStores(writing),
     broadcast: (message) => broadcasts.emit('message', message),

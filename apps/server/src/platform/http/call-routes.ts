@@ -28,7 +28,7 @@ export function addCallRoutes(app: FastifyInstance, pipeline: Pipeline) {
           readInput: () => readInput(request, spec),
         });
         if (spec.output === file) return sendFile(reply, answer as FileContent);
-        return reply.header('cache-control', 'no-store').send(answer);
+        return reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' }).send(answer);
       },
     });
   }

@@ -16,6 +16,8 @@ export async function createHttpServer(pipeline: Pipeline, live: LiveParts, webF
   const { settings, log } = pipeline.reading().services;
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
+    // Without it, everyone behind a proxy would share one address, and so one rate limit.
+    trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });

@@ -3,6 +3,7 @@ import type { ActingMember, Store } from '@retail-merchant/core/stores';
 import type { Logger } from 'pino';
 import type { Db } from '../database/tables';
 import type { FileStore } from '../files';
+import type { Mailer } from '../mail';
 import type { RateLimits } from '../rate-limits';
 import type { Settings } from '../settings';
 
@@ -17,6 +18,9 @@ export interface Services {
   settings: Settings;
   files: FileStore;
   rateLimits: RateLimits;
+  mailer: Mailer | null;
+  /** Where links lead. It comes from the settings, never from a request's Host header. */
+  publicUrl(): string;
   /** Signs session tokens. */
   sessionSecret: string;
   log: Logger;
@@ -47,6 +51,10 @@ export interface Writing extends Reading {
   emit<Name extends keyof Events>(name: Name, event: Events[Name]): Promise<void>;
   /** Tells the open sockets, once this is committed, that these topics changed. */
   announce(...topics: Topic[]): void;
+  /** The same, for the sockets of one person in all their stores. */
+  announceTo(userId: string, ...topics: Topic[]): void;
+  /** Takes a store's lock too, for a command that starts outside any store, such as accepting an invitation. */
+  enterStore(storeId: string): Promise<StoreWriting>;
   /** Has outside work done once this is committed. */
   enqueue<Kind extends keyof Jobs>(kind: Kind, payload: Jobs[Kind]): Promise<void>;
 }
@@ -61,8 +69,8 @@ export type StoreWriting = Writing & InStore;
 
 /** A job runs outside any transaction, and may run again after a crash, so what it does must bear repeating. */
 export interface JobContext extends Reading {
-  /** Null for a job of a command outside any store. */
-  storeId: string | null;
+  /** A plain transaction, for work that belongs to no store. */
+  write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Runs a change in the job's store as any command would: in its turn, with events, topics and jobs. */
   transact<Result>(work: (tx: StoreWriting) => Promise<Result>): Promise<Result>;
 }

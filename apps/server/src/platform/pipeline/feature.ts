@@ -17,6 +17,8 @@ export interface Handler<Name extends CallName, Prepared> {
   recall?: Recall<Reading & Caller<Name>, Output<Name>>;
   /** Gives the command's jobs a moment to finish, and then answers through `recall` with their outcome. */
   awaitsJobs?: boolean;
+  /** Its input holds a password, so not even a hash of it is kept, and its id is ignored. */
+  takesSecret?: boolean;
 }
 
 /** A handler as the pipeline sees it, once `handle` has checked it against the contract. */
@@ -25,11 +27,12 @@ export interface AnyHandler {
   run(context: Reading, input: unknown, prepared: unknown): Promise<unknown>;
   recall?: Recall<Reading, unknown>;
   awaitsJobs?: boolean;
+  takesSecret?: boolean;
 }
 
 type Part =
   | { part: 'handler'; name: CallName; handler: AnyHandler }
-  | { part: 'listener'; name: string; listener(tx: StoreWriting, event: unknown): Promise<void> }
+  | { part: 'listener'; name: string; listener(tx: Writing, event: unknown): Promise<void> }
   | { part: 'job'; name: string; work(context: JobContext, payload: unknown): Promise<void> };
 
 /** What a feature adds to the server: handlers for its calls, listeners for earlier features' events, and jobs. */
@@ -44,7 +47,7 @@ export function handle<Name extends CallName, Prepared = undefined>(
 
 export function listen<Name extends keyof Events>(
   name: Name,
-  listener: (tx: StoreWriting, event: Events[Name]) => Promise<void>,
+  listener: (tx: Name extends `account.${string}` ? Writing : StoreWriting, event: Events[Name]) => Promise<void>,
 ): Part {
   return { part: 'listener', name, listener };
 }

@@ -10,6 +10,7 @@ import { admission, type Admit, type Credentials } from './gate';
 import { commandKey, runOnce } from './idempotency';
 
 const JOB_PATIENCE_MS = 2000;
+export const SHOPPER_CALLS_PER_STORE = { name: 'shopper', attempts: 6000, perMinutes: 1 };
 
 export interface CallRequest extends Credentials {
   commandId: string | undefined;
@@ -27,6 +28,12 @@ export interface PipelineParts {
 }
 
 type Caller = Callers[keyof Callers];
+
+/** What a transaction leaves to be done once it is committed. */
+interface Effects {
+  topics: Map<string, Set<Topic>>;
+  jobs: JobRow[];
+}
 
 /** The store, or else the person, whose turn a command waits for and whose sockets hear of it. */
 const ownerOf = (caller: Caller) =>
@@ -46,7 +53,11 @@ export class Pipeline {
       const known = jobs.get(kind);
       if (!known) throw new Error(`No feature runs the job ${kind}`);
       await known.work(
-        { ...this.reading(), storeId, transact: (work) => this.transact(storeId ?? '', work) },
+        {
+          ...this.reading(),
+          write: (work) => parts.database.write(kind, work),
+          transact: (work) => this.transact(storeId ?? '', work),
+        },
         JSON.parse(payload),
       );
     });
@@ -65,6 +76,7 @@ export class Pipeline {
       const reading = this.reading();
       const admit = await admission(this.parts.gate, reading, spec, request);
       const caller = await admit(reading);
+      if (spec.scope === 'channel') await reading.services.rateLimits.attempt(SHOPPER_CALLS_PER_STORE, ownerOf(caller));
       const input = parseOrRefuse(spec.input, await request.readInput());
       if (spec.scope === 'channel' && (input as { storeId: string }).storeId !== ownerOf(caller)) {
         throw new Refusal(401, 'BAD_CHANNEL_KEY', 'This channel key does not belong to that store.');
@@ -75,7 +87,8 @@ export class Pipeline {
 
       // A public command answers with a token, which is never kept.
       const { commandId } = request;
-      const key = commandId && spec.scope !== 'public' && commandKey(ownerOf(caller), commandId, name, input);
+      const isKept = spec.scope !== 'public' && !handler.takesSecret;
+      const key = commandId && isKept && commandKey(ownerOf(caller), commandId, name, input);
       const { answer, jobsDone } = await this.commit(ownerOf(caller), admit, (tx) => {
         const run = () => handler.run(tx, input, prepared);
         return key ? runOnce(tx, key, run, handler.recall) : run();
@@ -91,27 +104,39 @@ export class Pipeline {
   }
 
   private async commit<Result>(ownerId: string, admit: Admit, work: (tx: Writing) => Promise<Result>) {
-    const topics = new Set<Topic>();
-    const jobs: JobRow[] = [];
+    const effects: Effects = { topics: new Map(), jobs: [] };
     const answer = await this.parts.database.write(ownerId, async (db) => {
       const reading = this.reading(db);
       // Admitted again under the lock: the member may have been removed while the command waited its turn.
-      const caller = await admit(reading);
-      const tx: Writing = {
-        ...reading,
-        ...caller,
-        announce: (...changed) => changed.forEach((topic) => topics.add(topic)),
-        emit: async (name, event) => {
-          for (const { listener } of this.listeners.get(name) ?? []) await listener(tx as StoreWriting, event);
-        },
-        enqueue: async (kind, payload) => {
-          jobs.push(await insertJob(reading, 'store' in caller ? ownerId : null, kind, payload));
-        },
-      };
-      return work(tx);
+      return work(this.writing(reading, await admit(reading), effects));
     });
-    this.parts.topics.publish(ownerId, topics);
-    return { answer, jobsDone: jobs.length > 0 ? this.jobs.run(jobs) : undefined };
+    for (const [listenerId, topics] of effects.topics) this.parts.topics.publish(listenerId, topics);
+    return { answer, jobsDone: effects.jobs.length > 0 ? this.jobs.run(effects.jobs) : undefined };
+  }
+
+  private writing<Acting extends Caller>(reading: Reading, caller: Acting, effects: Effects): Writing & Acting {
+    const announceTo = (listenerId: string, ...changed: Topic[]) => {
+      const topics = effects.topics.get(listenerId) ?? new Set();
+      effects.topics.set(listenerId, topics);
+      for (const topic of changed) topics.add(topic);
+    };
+    const writing: Writing = {
+      ...reading,
+      announceTo,
+      announce: (...changed) => announceTo(ownerOf(caller), ...changed),
+      emit: async (name, event) => {
+        for (const { listener } of this.listeners.get(name) ?? []) await listener(tx, event);
+      },
+      enqueue: async (kind, payload) => {
+        effects.jobs.push(await insertJob(reading, 'store' in caller ? ownerOf(caller) : null, kind, payload));
+      },
+      enterStore: async (storeId) => {
+        await this.parts.database.alsoLock(reading.db, storeId);
+        return this.writing(reading, { store: await this.parts.gate.store(reading, storeId), member: null }, effects);
+      },
+    };
+    const tx = Object.assign(writing, caller);
+    return tx;
   }
 }
 
