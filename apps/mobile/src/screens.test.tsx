@@ -27,7 +27,7 @@ describe('the main screens show the server’s data', () => {
     ['/stock/recount', 'Nothing to recount'],
     ['/alerts', 'New order #1'],
     ['/channel', 'Replace the key'],
-    ['/more', 'Owner · Corner Shop'],
+    ['/more', 'Owner · Add a store'],
   ])('%s', async (route, text) => {
     const ids = { order: store.order.id, product: store.product.id, variant: store.product.variants[0].id };
     openApp(

@@ -19,9 +19,14 @@ export const queryClient = new QueryClient({
 
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 
+const specOf = ({ queryKey }: Query): CallSpec => contract[queryKey[0] as CallName];
+
 useSession.subscribe((session, before) => {
   if (session.account !== before.account) queryClient.clear();
 });
+
+export const forgetStoreData = () =>
+  queryClient.resetQueries({ predicate: (query) => specOf(query).scope === 'store' });
 
 let changed: Set<Topic | 'everything'> = new Set();
 let isRefreshing = false;
@@ -37,8 +42,8 @@ async function refreshUntilQuiet() {
   while (changed.size > 0) {
     const topics = changed;
     changed = new Set();
-    const isAffected = ({ queryKey }: Query) => {
-      const spec: CallSpec = contract[queryKey[0] as CallName];
+    const isAffected = (query: Query) => {
+      const spec = specOf(query);
       return topics.has('everything') || (spec.kind === 'query' && spec.topics.some((topic) => topics.has(topic)));
     };
     await queryClient.invalidateQueries({ predicate: isAffected });

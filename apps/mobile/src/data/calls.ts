@@ -49,11 +49,14 @@ function useQueryOptions(
   { enabled = true, keepPrevious }: QueryOptions,
   form: 'one' | 'pages',
 ) {
-  const storeId = useSession((session) => (contract[name].scope === 'store' ? session.storeId : null));
+  const { scope } = contract[name];
+  const owner = useSession((session) =>
+    scope === 'store' ? session.storeId : scope === 'user' && session.account?.userId,
+  );
   // A screen under another stays mounted. It stops listening, and catches up when it is shown again.
   const subscribed = useIsFocused();
   return {
-    queryKey: [name, storeId, input, form],
+    queryKey: [name, owner, input, form],
     enabled,
     subscribed,
     placeholderData: keepPrevious ? keepPreviousData : undefined,

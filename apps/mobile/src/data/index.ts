@@ -6,3 +6,4 @@ export * from './membership';
 export * from './photos';
 export * from './session';
 export * from './typed-numbers';
+export * from './unlock';

@@ -10,6 +10,8 @@ interface Session {
   chosenServerUrl?: string | undefined;
   account?: SignedIn | undefined;
   storeId?: string | undefined;
+  /** This device asks for a face, finger or passcode before refunds and staff. */
+  asksToUnlock?: boolean;
 }
 
 export const useSession = create<Session>()(

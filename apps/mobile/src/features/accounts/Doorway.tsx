@@ -5,13 +5,15 @@ import { ServerButton } from './ServerButton';
 
 interface DoorwayProps {
   title: string;
+  action?: string;
   form: { submit(): unknown; isSaving: boolean; failure: string | undefined };
-  other: { label: string; onPress(): void };
+  /** Other ways in, under the main button. */
+  others: ReactNode;
   children: ReactNode;
 }
 
 /** What signing in and signing up have in common. */
-export function Doorway({ title, form, other, children }: DoorwayProps) {
+export function Doorway({ title, action = title, form, others, children }: DoorwayProps) {
   const hasServer = useServerUrl() !== '';
   return (
     <Welcome title={title}>
@@ -20,8 +22,8 @@ export function Doorway({ title, form, other, children }: DoorwayProps) {
           <Column gap={4}>
             {children}
             <Notice>{form.failure}</Notice>
-            <Button label={title} busy={form.isSaving} onPress={form.submit} />
-            <Button kind="quiet" {...other} />
+            <Button label={action} busy={form.isSaving} onPress={form.submit} />
+            <Column>{others}</Column>
           </Column>
         ) : (
           <Text ink="muted">First tell the app where your shop’s server is. It prints its address when it starts.</Text>

@@ -1,22 +1,40 @@
 import { contract } from '@retail-merchant/core';
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { callServer, startSession } from '@/data';
-import { FormText, useSavingForm, VERBATIM } from '@/ui';
+import { DEVICE_NAME } from '@/device/name';
+import { Button, FormText, useSavingForm, VERBATIM } from '@/ui';
+import { AppleSignIn, useAuthOptions } from './AppleSignIn';
 import { Doorway } from './Doorway';
 
 export function SignInScreen() {
+  return (
+    <SignInForm>
+      {!useAuthOptions()?.needsInvitation && (
+        <Button kind="quiet" label="New here? Create an account" onPress={() => router.replace('/sign-up')} />
+      )}
+      <Button kind="quiet" label="I have an invitation" onPress={() => router.push('/join')} />
+    </SignInForm>
+  );
+}
+
+/** The children are other ways in. */
+export function SignInForm({ children }: { children: ReactNode }) {
   const form = useSavingForm({
     schema: contract['auth.signIn'].input,
-    initial: { email: '', password: '' },
+    initial: { email: '', password: '', device: DEVICE_NAME },
     save: async (credentials) => startSession(await callServer('auth.signIn', credentials)),
   });
   const { control, submit } = form;
+  const others = (
+    <>
+      <AppleSignIn />
+      <Button kind="quiet" label="Forgot your password?" onPress={() => router.push('/forgot')} />
+      {children}
+    </>
+  );
   return (
-    <Doorway
-      title="Sign in"
-      form={form}
-      other={{ label: 'New here? Create an account', onPress: () => router.replace('/sign-up') }}
-    >
+    <Doorway title="Sign in" form={form} others={others}>
       <FormText
         control={control}
         name="email"

@@ -1,1 +1,2 @@
 export { AlertsButton, LiveAlerts } from './live';
+export { AlertPreferences } from './AlertPreferences';

@@ -2,7 +2,7 @@ import { contract } from '@retail-merchant/core';
 import { owedCents, tender, type Order, type Tender } from '@retail-merchant/core/orders';
 import { useState } from 'react';
 import { z } from 'zod';
-import { typedAmount, useCan, useCommand, useFormat, useStore } from '@/data';
+import { requireUnlock, typedAmount, useCan, useCommand, useFormat, useStore } from '@/data';
 import {
   Button,
   Chip,
@@ -113,6 +113,7 @@ function CancelSheet({ order, onClose }: OrderSheetProps) {
     schema: contract['orders.cancel'].input,
     initial: { id: order.id, reason: '' },
     async save(request) {
+      if (order.paidCents > 0) await requireUnlock('Unlock to give a refund');
       await cancel.run(request);
       toast({ title: `Order #${order.number} is canceled` });
       onClose();

@@ -1,6 +1,6 @@
 import type { Tender } from '@retail-merchant/core/orders';
 import type { Refund } from '@retail-merchant/core/refunds';
-import { useCan, useCommand, useFormat, useList } from '@/data';
+import { requireUnlock, useCan, useCommand, useFormat, useList } from '@/data';
 import { Button, Column, Notice, toastFailure } from '@/ui';
 
 const HOW: Record<Tender, string> = { cash: 'in cash', card: 'to their card', other: 'the way they paid' };
@@ -31,7 +31,11 @@ function RefundNotice({ refund }: { refund: Refund }) {
           kind="secondary"
           label="Retry refund"
           busy={retry.isRunning}
-          onPress={() => retry.run({ id: refund.id }).catch(toastFailure)}
+          onPress={() =>
+            requireUnlock('Unlock to give a refund')
+              .then(() => retry.run({ id: refund.id }))
+              .catch(toastFailure)
+          }
         />
       )}
     </Column>

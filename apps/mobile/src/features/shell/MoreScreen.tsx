@@ -1,13 +1,16 @@
 import { ANY_FLAG, type Access } from '@retail-merchant/core/access';
 import { router, type Href } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
 import Boxes from 'lucide-react-native/icons/boxes';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Plug from 'lucide-react-native/icons/plug';
+import History from 'lucide-react-native/icons/history';
+import Settings from 'lucide-react-native/icons/settings';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import { useCan, useMembership } from '@/data';
-import { ListRow, Page, Picture, Screen, Section, type IconShape } from '@/ui';
+import { ListRow, Page, Screen, Section, type IconShape } from '@/ui';
 import { SignOutButton } from '../accounts';
+import { StoreSwitcher } from '../stores';
 
 interface Entry {
   title: string;
@@ -36,28 +39,31 @@ const MENU: Record<string, Entry[]> = {
     { title: 'Import CSV', subtitle: 'Add many products at once', icon: FileUp, href: '/import', access: 'catalog' },
   ],
   Store: [
-    { title: 'Alerts', subtitle: 'Low stock and new orders', icon: Bell, href: '/alerts', access: ANY_FLAG },
+    { title: 'Staff', subtitle: 'Invitations, roles and permissions', icon: Users, href: '/staff', access: 'staff' },
+    { title: 'Activity', subtitle: 'Who changed what, and when', icon: History, href: '/activity', access: 'owner' },
     {
-      title: 'Shopper channel',
-      subtitle: 'Take orders from your site or bot',
-      icon: Plug,
-      href: '/channel',
-      access: 'owner',
+      title: 'Settings',
+      subtitle: 'The store, and the alerts that you get',
+      icon: Settings,
+      href: '/settings',
+      access: ANY_FLAG,
     },
   ],
 };
 
 export function MoreScreen() {
   const can = useCan();
-  const { store, member } = useMembership();
+  const { member } = useMembership();
   return (
     <Screen title="More">
       <Page>
         <Section rows>
+          <StoreSwitcher />
           <ListRow
-            leading={<Picture name={member.name} />}
+            icon={UserRound}
             title={member.name}
-            subtitle={`${member.roleName} · ${store.name}`}
+            subtitle="Your password and devices"
+            onPress={() => router.push('/account')}
           />
         </Section>
         {Object.entries(MENU).map(([title, entries]) => {

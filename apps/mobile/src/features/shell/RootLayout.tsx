@@ -47,9 +47,13 @@ function Entrance() {
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="sign-up" />
+          <Stack.Screen name="forgot" />
         </Stack.Protected>
         <Stack.Protected guard={isSignedIn && !current}>
           <Stack.Screen name="create-store" />
+        </Stack.Protected>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="account" />
         </Stack.Protected>
       </Stack>
     </CurrentMembership>

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { use } from 'react';
-import { CurrentMembership, useIsOnline, useLiveUpdates, useMembership } from '@/data';
+import { CurrentMembership, useForgetOnRoleChange, useIsOnline, useLiveUpdates, useMembership } from '@/data';
 import { Column, Notice, Row, ScreenExtras, SideBar, useIsWide, useStackOptions } from '@/ui';
 import { AlertsButton, LiveAlerts } from '../notifications';
 import { useDestinations } from './destinations';
@@ -16,6 +16,7 @@ export function StoreLayout() {
 
 function OpenStore() {
   useLiveUpdates();
+  useForgetOnRoleChange();
   return (
     <ScreenExtras value={EXTRAS}>
       <LiveAlerts />

@@ -32,7 +32,7 @@ export function ChannelScreen() {
     />
   );
   return (
-    <Screen title="Shopper channel" back="/more" footer={footer}>
+    <Screen title="Shopper channel" back="/settings" footer={footer}>
       <Page>
         <Text ink="muted">
           Your website, bot or marketplace can read your catalog and send orders here. Give these details to whoever

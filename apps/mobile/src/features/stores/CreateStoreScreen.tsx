@@ -1,23 +1,27 @@
 import { contract } from '@retail-merchant/core';
-import { chooseStore, queryClient, useCommand } from '@/data';
-import { Button, FormSelect, FormText, Notice, Page, Screen, Section, useSavingForm } from '@/ui';
+import { router } from 'expo-router';
+import { use } from 'react';
+import { CurrentMembership, openNewStore, useCommand } from '@/data';
+import { Button, Column, FormSelect, FormText, Notice, Page, Screen, Section, useSavingForm } from '@/ui';
 import { SignOutButton } from '../accounts';
 import { CURRENCY_CHOICES, deviceDefaults, TIME_ZONE_CHOICES } from './regions';
 
 export function CreateStoreScreen() {
+  const hasStore = !!use(CurrentMembership);
   const create = useCommand('stores.create');
   const { control, submit, isSaving, failure } = useSavingForm({
     schema: contract['stores.create'].input,
     initial: { name: '', address: '', ...deviceDefaults() },
     async save(details) {
-      chooseStore((await create.run(details)).id);
       // The form stays busy until the store opens, so that it is not made twice.
-      await queryClient.refetchQueries({ queryKey: ['stores.mine'] });
+      await openNewStore((await create.run(details)).id);
+      router.dismissTo('/');
     },
   });
   return (
     <Screen
       title="Create your store"
+      back={hasStore ? '/more' : undefined}
       footer={
         <>
           <Notice>{failure}</Notice>
@@ -44,7 +48,13 @@ export function CreateStoreScreen() {
           />
           <FormText control={control} name="address" label="Address" autoComplete="street-address" multiline />
         </Section>
-        <SignOutButton />
+        {!hasStore && (
+          <Column>
+            <Button kind="quiet" label="I have an invitation" onPress={() => router.push('/join')} />
+            <Button kind="quiet" label="Your account" onPress={() => router.push('/account')} />
+            <SignOutButton />
+          </Column>
+        )}
       </Page>
     </Screen>
   );

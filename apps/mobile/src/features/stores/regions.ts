@@ -1,5 +1,11 @@
 import { CURRENCIES, isCurrency } from '@retail-merchant/core/money';
-import { getAllTimezones, getCountry, getCountryForTimezone, getTimezone } from 'countries-and-timezones';
+import {
+  getAllCountries,
+  getAllTimezones,
+  getCountry,
+  getCountryForTimezone,
+  getTimezone,
+} from 'countries-and-timezones';
 import currencyByCountry from 'country-to-currency';
 import { deviceLocale } from '@/device/locale';
 
@@ -21,3 +27,7 @@ export function deviceDefaults() {
   const currency = (currencyByCountry as Record<string, string>)[country] ?? deviceLocale.currency ?? '';
   return { timezone, currency: isCurrency(currency) ? currency : '' };
 }
+
+export const COUNTRY_CHOICES = Object.values(getAllCountries())
+  .map(({ id, name }) => ({ value: id as string, label: name }))
+  .sort((a, b) => a.label.localeCompare(b.label));

@@ -1,1 +1,10 @@
-export { ProductEditor as default } from '@/features/catalog/editor/ProductEditor';
+import { ProductEditor } from '@/features/catalog/editor/ProductEditor';
+import { Needs } from '@/features/shell/Needs';
+
+export default function Route() {
+  return (
+    <Needs access="catalog">
+      <ProductEditor />
+    </Needs>
+  );
+}

@@ -1,0 +1,120 @@
+import { storeSettings } from '@retail-merchant/core/stores';
+import { router } from 'expo-router';
+import Plug from 'lucide-react-native/icons/plug';
+import { typedCount, useCan, useCommand, useStore } from '@/data';
+import {
+  Button,
+  FormSelect,
+  FormText,
+  ListRow,
+  Notice,
+  Page,
+  Screen,
+  Section,
+  toast,
+  useLeaveGuard,
+  useSavingForm,
+} from '@/ui';
+import { AlertPreferences } from '../notifications';
+import { COUNTRY_CHOICES, CURRENCY_CHOICES, TIME_ZONE_CHOICES } from './regions';
+
+const schema = storeSettings.extend({
+  defaultThreshold: typedCount(storeSettings.shape.defaultThreshold),
+  returnWindowDays: typedCount(storeSettings.shape.returnWindowDays),
+});
+
+export function SettingsScreen() {
+  if (useCan()('owner')) return <OwnerSettings />;
+  return (
+    <Screen title="Settings" back="/more">
+      <Page>
+        <AlertPreferences />
+      </Page>
+    </Screen>
+  );
+}
+
+function OwnerSettings() {
+  const { name, address, currency, timezone, country, defaultThreshold, returnWindowDays, hasChannelKey } = useStore();
+  const update = useCommand('stores.update');
+  const { form, control, submit, isSaving, isEdited, failure } = useSavingForm({
+    schema,
+    initial: {
+      name,
+      address,
+      currency,
+      timezone,
+      country,
+      defaultThreshold: String(defaultThreshold),
+      returnWindowDays: String(returnWindowDays),
+    },
+    async save(settings) {
+      await update.run(settings);
+      form.reset(form.getValues());
+      toast({ title: 'Settings are saved' });
+    },
+  });
+  useLeaveGuard(isEdited);
+  const footer = (
+    <>
+      <Notice>{failure}</Notice>
+      <Button label="Save" busy={isSaving} disabled={!isEdited} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title="Settings" back="/more" footer={footer}>
+      <Page>
+        <Section title="Store profile">
+          <FormText control={control} name="name" label="Store name" />
+          <FormText control={control} name="address" label="Address" multiline />
+          <FormSelect
+            control={control}
+            name="country"
+            label="Country"
+            hint="Customers’ phone numbers are read as they are written here."
+            choices={COUNTRY_CHOICES}
+          />
+          <FormSelect
+            control={control}
+            name="timezone"
+            label="Time zone"
+            hint="Past sales stay on the days that they were counted on."
+            choices={TIME_ZONE_CHOICES}
+          />
+          <FormSelect
+            control={control}
+            name="currency"
+            label="Currency"
+            hint="It is fixed once the store has a product."
+            choices={CURRENCY_CHOICES}
+          />
+        </Section>
+        <Section title="Stock and returns">
+          <FormText
+            control={control}
+            name="defaultThreshold"
+            label="Low-stock default"
+            hint="New variants count as low at this many."
+            inputMode="numeric"
+          />
+          <FormText
+            control={control}
+            name="returnWindowDays"
+            label="Return window in days"
+            hint="Counted from when an order is completed."
+            inputMode="numeric"
+          />
+        </Section>
+        <Section title="Connections" rows>
+          <ListRow
+            icon={Plug}
+            title="Shopper channel"
+            subtitle={hasChannelKey ? 'It has a key' : 'Take orders from your site or bot'}
+            onPress={() => router.push('/channel')}
+          />
+        </Section>
+        <AlertPreferences />
+      </Page>
+    </Screen>
+  );
+}
