@@ -1,12 +1,16 @@
 import type { z } from 'zod';
 import { accountCalls } from './accounts/index';
 import { catalogCalls } from './catalog/index';
+import { customerCalls } from './customers/index';
+import { deliveryCalls } from './deliveries/index';
 import { importCalls } from './imports/index';
 import { notificationCalls } from './notifications/index';
 import { orderCalls } from './orders/index';
 import { photoCalls } from './photos/index';
+import { promotionCalls } from './promotions/index';
 import { refundCalls } from './refunds/index';
 import { reportCalls } from './reports/index';
+import { returnCalls } from './returns/index';
 import { shopperCalls } from './shopper/index';
 import { stockCalls } from './stock/index';
 import { staffCalls, storeCalls } from './stores/index';
@@ -17,11 +21,15 @@ export const contract = {
   ...storeCalls,
   ...staffCalls,
   ...photoCalls,
+  ...customerCalls,
   ...stockCalls,
   ...catalogCalls,
   ...importCalls,
+  ...promotionCalls,
   ...orderCalls,
   ...refundCalls,
+  ...deliveryCalls,
+  ...returnCalls,
   ...notificationCalls,
   ...reportCalls,
   ...shopperCalls,

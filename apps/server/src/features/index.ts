@@ -2,12 +2,16 @@ import type { JSONWebKeySet } from 'jose';
 import type { Feature, Gate, Settings } from '../platform/index';
 import { accounts, admitUser, readToken } from './accounts/index';
 import { catalog } from './catalog/index';
+import { customers } from './customers/index';
+import { deliveries } from './deliveries/index';
 import { imports } from './imports/index';
 import { notifications } from './notifications/index';
 import { orders } from './orders/index';
 import { photos } from './photos/index';
+import { promotions } from './promotions/index';
 import { refunds, type RefundProvider } from './refunds/index';
 import { reports } from './reports/index';
+import { returns } from './returns/index';
 import { shopper } from './shopper/index';
 import { stock } from './stock/index';
 import { admitChannel, admitMember, loadStore, stores } from './stores/index';
@@ -24,11 +28,15 @@ export function createFeatures(settings: Settings, outside: OutsideServices): Fe
     accounts(settings, outside.appleKeys),
     stores,
     photos,
+    customers,
     stock,
     catalog,
     imports,
+    promotions,
     orders,
     refunds(outside.refundProvider),
+    deliveries,
+    returns,
     notifications,
     reports,
     shopper,

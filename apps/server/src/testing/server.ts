@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, vi } from 'vitest';
 import { newId } from '../platform/ids';
 import { readSettings } from '../platform/settings';
 import { startServer, type ServerOptions } from '../server';
@@ -60,6 +60,8 @@ export function useServer(
     setTime: (instant: string) => void (aheadMs = Date.parse(instant) - Date.now()),
     passTime: (milliseconds: number) => void (aheadMs += milliseconds),
     services: () => running.pipeline.reading().services,
+    /** As if the process had died right after the next commit that has jobs. */
+    loseNextJobs: () => void vi.spyOn(running.pipeline.jobs, 'run').mockResolvedValueOnce(),
     async restart() {
       await running.stop();
       running = await startServer({ ...settings, PORT: Number(new URL(running.url).port) }, { ...options, clock });

@@ -42,6 +42,19 @@ export function formWith(content: string | Uint8Array, name = 'file') {
   return form;
 }
 
+/** Ten percent off everything, from an hour ago until tomorrow, unless the terms say otherwise. */
+export function runningPromotion(terms: Partial<Input<'promotions.update'>>) {
+  const hoursFromNow = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString();
+  return {
+    type: 'percent',
+    value: 10,
+    scope: 'all',
+    startsAt: hoursFromNow(-1),
+    endsAt: hoursFromNow(24),
+    ...terms,
+  } as const;
+}
+
 type VariantDraft = Input<'products.create'>['variants'][number];
 type Line = [variant: { id: string; sku: string }, qty: number];
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatCount } from '../text/index';
+import { lengthOf } from '../time/index';
 import { LIMITS } from './limits';
 
 // PostgreSQL cannot store NUL, and half a surrogate pair cannot be written as UTF-8.
@@ -41,6 +42,16 @@ export const instant = z.iso
   .datetime({ offset: true })
   .transform((value) => new Date(value).toISOString())
   .refine((value) => /^(19[7-9]|2)\d/.test(value), 'That date is out of range.');
+
+export const date = z.iso.date().refine((value) => /^(19[7-9]|2)\d/.test(value), 'That date is out of range.');
+
+export const period = z
+  .object({ from: date, to: date })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end cannot come before the start.' })
+  .refine((dates) => lengthOf(dates) <= LIMITS.periodDays, {
+    path: ['from'],
+    error: `A period can have at most ${formatCount(LIMITS.periodDays)} days.`,
+  });
 
 export const nothing = z.object({});
 

@@ -14,6 +14,7 @@ export const LIMITS = {
   fileBytes: 20 * MEGABYTE,
   fileRows: 50_000,
   importRows: 2_000,
+  periodDays: 1_100,
   pageRows: 200,
   bodyBytes: MEGABYTE,
 } as const;

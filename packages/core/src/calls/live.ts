@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ANY_FLAG, PRODUCT_READERS, type Access } from '../access/index';
+import { ANY_FLAG, CUSTOMER_READERS, ORDER_READERS, PRODUCT_READERS, type Access } from '../access/index';
 
 /** What can change in a store, and who may hear that it did. */
 export const TOPIC_ACCESS = {
@@ -9,7 +9,13 @@ export const TOPIC_ACCESS = {
   activity: 'owner',
   catalog: PRODUCT_READERS,
   stock: PRODUCT_READERS,
-  orders: ['orders', 'returns', 'deliveries', 'reports'],
+  customers: CUSTOMER_READERS,
+  promotions: ['promotions', 'orders', 'chat'],
+  orders: [...ORDER_READERS, 'reports'],
+  deliveries: ORDER_READERS,
+  /** Announced to one person, about the deliveries that are assigned to them. */
+  tasks: 'member',
+  returns: [...ORDER_READERS, 'reports'],
   notifications: ANY_FLAG,
 } as const satisfies Record<string, Access>;
 

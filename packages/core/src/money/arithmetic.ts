@@ -3,6 +3,11 @@ export function scaleHalfUp(amount: number, numerator: number, denominator: numb
   return Number((2n * BigInt(amount) * BigInt(numerator) + BigInt(denominator)) / (2n * BigInt(denominator)));
 }
 
+/** The same, rounded down. */
+export function scaleDown(amount: number, numerator: number, denominator: number): number {
+  return Number((BigInt(amount) * BigInt(numerator)) / BigInt(denominator));
+}
+
 /**
  * Splits an amount in proportion to the weights, by largest remainder, with ties going to the earlier part.
  * The parts add up exactly, and none passes its weight unless the amount passes their sum.

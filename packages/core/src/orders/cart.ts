@@ -1,7 +1,5 @@
 import { LIMITS } from '../calls/index';
 import type { ListedVariant } from '../stock/index';
-import type { TaxSettings } from '../stores/index';
-import { priceBasket } from './pricing';
 
 export interface CartLine {
   variant: ListedVariant;
@@ -20,11 +18,12 @@ export function withQuantity(cart: Cart, variant: ListedVariant, wanted: number)
   return cart.map((line) => (line.variant.id === variant.id ? { variant, qty } : line));
 }
 
-export function priceCart(cart: Cart, tax: TaxSettings) {
-  const lines = cart.map((line) => ({
-    ...line,
-    unitPriceCents: line.variant.priceCents,
-    taxRateId: line.variant.taxRateId,
-  }));
-  return priceBasket({ lines, tax });
-}
+export const basketLinesOf = <
+  Line extends { qty: number; variant: Pick<ListedVariant, 'priceCents' | 'taxRateId' | 'productId' | 'category'> },
+>(
+  lines: readonly Line[],
+) =>
+  lines.map((line) => {
+    const { priceCents, taxRateId, productId, category } = line.variant;
+    return { ...line, unitPriceCents: priceCents, taxRateId, productId, category };
+  });

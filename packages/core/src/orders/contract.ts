@@ -36,6 +36,7 @@ const orderLine = z.object({
   discountCents: z.int(),
   taxCents: z.int(),
   totalCents: z.int(),
+  returnedQty: z.int(),
 });
 export type OrderLine = z.infer<typeof orderLine>;
 
@@ -55,6 +56,8 @@ export const order = z.object({
   deliveryFeeCents: z.int(),
   totalCents: z.int(),
   paidCents: z.int(),
+  /** Taken off the debt by goods that came back before they were paid for. */
+  creditedCents: z.int(),
   refundedCents: z.int(),
   promotionId: z.string().nullable(),
   paymentState,
@@ -70,7 +73,11 @@ export type Order = z.infer<typeof order>;
 const payment = z.object({ tender, amountCents: z.int(), memberName: z.string().nullable(), at: z.string() });
 export type Payment = z.infer<typeof payment>;
 
-const orderDetail = order.extend({ payments: z.array(payment), customer: customer.nullable() });
+const orderDetail = order.extend({
+  payments: z.array(payment),
+  customer: customer.nullable(),
+  promotionName: z.string().nullable(),
+});
 export type OrderDetail = z.infer<typeof orderDetail>;
 
 export const lineQuantity = wholeNumber('A quantity', 1, LIMITS.unitsPerLine);
@@ -110,6 +117,7 @@ export const orderCalls = {
   }),
   'orders.cancel': command({ ...orderCommand, input: z.object({ id, reason: text('The reason', 500) }) }),
   'orders.get': query({ ...orderQuery, input: z.object({ id }), output: orderDetail }),
+  'orders.byCustomer': query({ ...orderQuery, input: pageInput.extend({ customerId: id }), output: page(order) }),
   'orders.byStatus': query({
     ...orderQuery,
     input: pageInput.extend({ status: z.enum(ORDER_STATUSES) }),

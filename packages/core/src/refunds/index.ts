@@ -43,7 +43,8 @@ export const refundCalls = {
   }),
   'refunds.retry': command({
     scope: 'store',
-    permission: 'refunds',
+    // Whoever may receive a return may resume its refund, which was approved already.
+    permission: ['refunds', 'returns'],
     queueable: false,
     input: z.object({ id }),
     output: refund,

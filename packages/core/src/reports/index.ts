@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ANY_FLAG } from '../access/index';
-import { nothing, page, query } from '../calls/index';
+import { id, nothing, page, query } from '../calls/index';
 import { listedVariant } from '../stock/index';
 
 /** A figure is null for a member who may not open the list behind it. */
@@ -16,11 +16,30 @@ const homeSummary = z.object({
 });
 export type HomeSummary = z.infer<typeof homeSummary>;
 
+const coveredSales = z.object({ from: z.string(), to: z.string(), units: z.int(), revenueCents: z.int() });
+
 export const reportCalls = {
+  'promotions.performance': query({
+    scope: 'store',
+    permission: 'promotions',
+    topics: ['promotions', 'orders'],
+    input: z.object({ id }),
+    output: z.object({
+      uses: z.int(),
+      /** Of the completed orders that used it. */
+      revenueCents: z.int(),
+      discountCents: z.int(),
+      newCustomers: z.int(),
+      returningCustomers: z.int(),
+      days: z.array(z.object({ date: z.string(), revenueCents: z.int() })),
+      /** Sales of the items that it covers, beside as many days before it began. Null until it has begun. */
+      covered: z.object({ during: coveredSales, before: coveredSales }).nullable(),
+    }),
+  }),
   'home.summary': query({
     scope: 'store',
     permission: ANY_FLAG,
-    topics: ['orders', 'stock', 'catalog'],
+    topics: ['orders', 'stock', 'catalog', 'returns'],
     input: nothing,
     output: homeSummary,
   }),

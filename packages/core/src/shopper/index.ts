@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { command, file, id, optionalText, page, pageInput, query, text } from '../calls/index';
+import { command, file, id, LIMITS, optionalText, page, pageInput, query, text } from '../calls/index';
 import { customerDetails } from '../customers/index';
 import { lineQuantity, order, orderLines, promotionCode } from '../orders/index';
 import { photoRequest } from '../photos/index';
+import { orderReturn, returnPhotoIds, returnReason } from '../returns/index';
 
 const shopperProduct = z.object({
   id: z.string(),
@@ -23,6 +24,8 @@ const shopperProduct = z.object({
     }),
   ),
 });
+
+const download = { scope: 'channel', method: 'GET', topics: [], output: file } as const;
 
 export const shopperCalls = {
   'shopper.order': command({
@@ -45,11 +48,27 @@ export const shopperCalls = {
     input: pageInput.extend({ storeId: id }),
     output: page(shopperProduct).extend({ currency: z.string() }),
   }),
-  'shopper.photo': query({
+  'shopper.return': command({
     scope: 'channel',
-    method: 'GET',
-    topics: [],
-    input: photoRequest.extend({ storeId: id }),
-    output: file,
+    queueable: false,
+    input: z.object({
+      storeId: id,
+      orderId: id,
+      customer: customerDetails.omit({ name: true }),
+      lines: orderLines(z.object({ sku: text('A SKU', 200), qty: lineQuantity })),
+      reason: returnReason,
+      photoIds: returnPhotoIds,
+    }),
+    output: orderReturn,
   }),
+  'shopper.uploadReturnPhoto': command({
+    scope: 'channel',
+    queueable: false,
+    upload: { maxBytes: LIMITS.photoBytes },
+    input: z.object({ storeId: id, file }),
+    output: z.object({ id: z.string() }),
+  }),
+  'shopper.returnCode': query({ ...download, input: z.object({ storeId: id, id }) }),
+  'shopper.returnPhoto': query({ ...download, input: photoRequest.extend({ storeId: id }) }),
+  'shopper.photo': query({ ...download, input: photoRequest.extend({ storeId: id }) }),
 };

@@ -12,6 +12,9 @@ export function foldLoosely(value: string): string {
     .normalize('NFC');
 }
 
+/** Cut short, because sort keys travel in cursors and index entries, and folding can make a name many times longer. */
+export const sortKey = (name: string) => [...foldLoosely(name)].slice(0, 200).join('');
+
 export function searchWords(search: string): string[] {
   return [...new Set(foldLoosely(search).split(/\s+/))].filter(Boolean);
 }

@@ -1,10 +1,7 @@
 import { barcodeKey, skuKey, type ProductDraft } from '@retail-merchant/core/catalog';
-import { foldLoosely } from '@retail-merchant/core/text';
+import { foldLoosely, sortKey } from '@retail-merchant/core/text';
 import { toJson } from '../../platform/index';
 import type { CatalogVariantRow } from './tables';
-
-// Sort keys travel in cursors and index entries, and folding can make a name many times longer.
-const MAX_SORT_LENGTH = 200;
 
 /** The columns that a draft decides. */
 export function productColumns(draft: ProductDraft) {
@@ -17,7 +14,7 @@ export function productColumns(draft: ProductDraft) {
     taxRateId: draft.taxRateId ?? null,
     photoIds: toJson(draft.photoIds),
     optionNames: toJson(draft.optionNames),
-    sortName: [...foldLoosely(draft.name)].slice(0, MAX_SORT_LENGTH).join(''),
+    sortName: sortKey(draft.name),
     searchText: foldLoosely([...new Set([draft.name, category, ...codes])].join(' ')),
   };
 }

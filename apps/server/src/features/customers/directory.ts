@@ -1,20 +1,26 @@
 import { invalid, notFound } from '@retail-merchant/core';
 import type { Customer, CustomerDetails } from '@retail-merchant/core/customers';
+import { foldLoosely, sortKey } from '@retail-merchant/core/text';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
-import { insertRows, newId, prepared, type Db, type StoreReading, type StoreWriting } from '../../platform/index';
+import { newId, prepared, upsertRows, type Db, type StoreReading, type StoreWriting } from '../../platform/index';
 
-const customersOf = (db: Db, storeId: string) =>
+export const customersOf = (db: Db, storeId: string) =>
   db
-    .selectFrom('customers')
+    .selectFrom('customers as c')
     .select(['id', 'storeId', 'name', 'phone', 'email', 'loyaltyPoints'])
     .where('storeId', '=', storeId);
 
-const findByPhone = prepared((db, { storeId, phone }: { storeId: string; phone: string }) =>
+const byPhone = prepared((db, { storeId, phone }: { storeId: string; phone: string }) =>
   customersOf(db, storeId).where('phone', '=', phone),
 );
 
+export async function findByPhone({ db, store }: StoreReading, phone: string | null): Promise<Customer | undefined> {
+  return phone ? (await byPhone(db, { storeId: store.id, phone }))[0] : undefined;
+}
+
 /** E.164 where the number can be read in the store's country, and otherwise as it was typed. */
-function normalizePhone(typed: string, country: string | null): string {
+export function normalizePhone({ store: { country } }: StoreReading, typed: string | null | undefined): string | null {
+  if (!typed) return null;
   const defaultCountry = country !== null && isSupportedCountry(country) ? country : undefined;
   const parsed = parsePhoneNumberFromString(typed, { defaultCountry, extract: false });
   return parsed?.isPossible() ? parsed.number : typed;
@@ -26,29 +32,41 @@ export async function loadCustomer({ db, store }: StoreReading, id: string): Pro
     .executeTakeFirstOrThrow(() => notFound('customer'));
 }
 
+export const newCustomer = ({ store }: StoreReading, name: string): Customer => ({
+  id: newId(),
+  storeId: store.id,
+  name,
+  phone: null,
+  email: null,
+  loyaltyPoints: 0,
+});
+
+export async function writeCustomer(tx: StoreWriting, customer: Customer): Promise<Customer> {
+  const { name, phone, email } = customer;
+  const row = {
+    ...customer,
+    sortName: sortKey(name),
+    searchText: foldLoosely([name, phone, email].join(' ')),
+    createdAt: tx.now,
+  };
+  await upsertRows(tx.db, 'customers', [row], {
+    key: ['storeId', 'id'],
+    replace: ['name', 'phone', 'email', 'sortName', 'searchText'],
+  });
+  tx.announce('customers');
+  return customer;
+}
+
 /** Found by phone, or else by email. A known customer gains a missing contact, and nothing is overwritten. */
 export async function findOrCreateCustomer(tx: StoreWriting, details: CustomerDetails): Promise<Customer> {
-  const { db, store } = tx;
-  const phone = details.phone ? normalizePhone(details.phone, store.country) : null;
-  const email = details.email || null;
+  const [phone, email] = [normalizePhone(tx, details.phone), details.email ?? null];
   if (!phone && !email) throw invalid('Give the customer’s phone number or email address.', 'customer.phone');
 
-  let [known] = phone ? await findByPhone(db, { storeId: store.id, phone }) : [];
-  if (!known && email) [known] = await customersOf(db, store.id).where('email', '=', email).limit(1).execute();
-  if (!known) {
-    const customer = { id: newId(), storeId: store.id, name: details.name, phone, email, loyaltyPoints: 0 };
-    await insertRows(db, 'customers', [{ ...customer, createdAt: tx.now }]);
-    return customer;
-  }
-
-  const contacts = { phone: known.phone ?? phone, email: known.email ?? email };
-  if (contacts.phone !== known.phone || contacts.email !== known.email) {
-    await db
-      .updateTable('customers')
-      .set(contacts)
-      .where('storeId', '=', store.id)
-      .where('id', '=', known.id)
-      .execute();
-  }
-  return { ...known, ...contacts };
+  let known = await findByPhone(tx, phone);
+  if (!known && email)
+    known = await customersOf(tx.db, tx.store.id).where('email', '=', email).limit(1).executeTakeFirst();
+  const customer = known ?? newCustomer(tx, details.name);
+  const contacts = { phone: customer.phone ?? phone, email: customer.email ?? email };
+  if (contacts.phone === customer.phone && contacts.email === customer.email) return customer;
+  return writeCustomer(tx, { ...customer, ...contacts });
 }

@@ -1,6 +1,7 @@
 import { sumOf } from '@retail-merchant/core/collections';
 import { countOf, formatCount } from '@retail-merchant/core/text';
 import { insertRows, listen, newId, type StoreWriting } from '../../platform/index';
+import { loadOrder } from '../orders/index';
 import { loadVariants, nameOf } from '../stock/index';
 import type { NotificationRow } from './tables';
 
@@ -30,4 +31,11 @@ export const alertNewOrder = listen('order.placed', async (tx, order) => {
   );
   const body = order.customerName ? `${items} for ${order.customerName}` : items;
   await notify(tx, [{ kind: 'new_order', refId: order.id, title: `New order #${order.number}`, body }]);
+});
+
+export const alertNewReturn = listen('return.moved', async (tx, { id, orderId, status, reason }) => {
+  // Staff need no telling of a return that they have just made themselves.
+  if (status !== 'requested' || tx.member) return;
+  const { number } = await loadOrder(tx, orderId);
+  await notify(tx, [{ kind: 'new_return', refId: id, title: `Return for order #${number}`, body: reason }]);
 });

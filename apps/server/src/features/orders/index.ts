@@ -1,10 +1,11 @@
 import type { Feature } from '../../platform/index';
 import { cancel, complete, recordPayment, recordSale } from './commands';
-import { getOrder, listOrders } from './queries';
+import { getOrder, listOrders, ordersOfCustomer } from './queries';
 
-export { addRefunded } from './lifecycle';
+export { addRefunded, completeOrder, payOrder, takeBack } from './lifecycle';
 export { placeOrder } from './place';
-export { loadOrder, presentOrder, recallOrder } from './records';
+export { linesOf } from './queries';
+export { loadOrder, ordersOf, presentOrder, recallOrder } from './records';
 export type { OrderRecord } from './tables';
 
-export const orders: Feature = [recordSale, recordPayment, complete, cancel, getOrder, listOrders];
+export const orders: Feature = [recordSale, recordPayment, complete, cancel, getOrder, listOrders, ordersOfCustomer];

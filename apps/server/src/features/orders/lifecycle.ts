@@ -1,10 +1,12 @@
 import { conflict } from '@retail-merchant/core';
 import { formatMoney } from '@retail-merchant/core/money';
-import { owedCents, type Tender, type TenderAmount } from '@retail-merchant/core/orders';
+import { owedCents, settleReturn, type Tender, type TenderAmount } from '@retail-merchant/core/orders';
 import { localDate } from '@retail-merchant/core/time';
-import { insertRows, newId, type StoreWriting } from '../../platform/index';
+import { insertRows, newId, upsertRows, type StoreWriting } from '../../platform/index';
+import { countUse } from '../promotions/index';
 import { loadVariants, StockLedger } from '../stock/index';
 import { changeCounts } from './counts';
+import { settlePoints } from './points';
 import type { OrderRecord, OrderRow } from './tables';
 
 async function updateOrder(tx: StoreWriting, order: OrderRecord, changes: Partial<OrderRow>): Promise<OrderRecord> {
@@ -46,6 +48,7 @@ export async function completeOrder(tx: StoreWriting, pending: OrderRecord, tend
   const order = tender && owedCents(pending) > 0 ? await payOrder(tx, pending, tender) : pending;
   const completedOn = localDate(tx.now, tx.store.timezone);
   const completed = await updateOrder(tx, order, { status: 'completed', completedAt: tx.now, completedOn });
+  await settlePoints(tx, pending, completed);
   await tx.emit('order.completed', { ...completed, completedOn });
   return completed;
 }
@@ -56,8 +59,28 @@ export async function cancelOrder(tx: StoreWriting, order: OrderRecord, reason: 
   }
   await leavePending(tx, order, 'canceled');
   const canceled = await updateOrder(tx, order, { status: 'canceled', canceledAt: tx.now, cancelReason: reason });
+  if (order.promotionId) await countUse(tx, order.promotionId, -1);
   await tx.emit('order.canceled', canceled);
   return canceled;
+}
+
+/** Notes goods that have come back. Gives what of their worth went to the debt, and what is left to refund. */
+export async function takeBack(
+  tx: StoreWriting,
+  order: OrderRecord,
+  returned: readonly { variantId: string; qty: number }[],
+) {
+  const settlement = settleReturn(order, returned);
+  const unitsBack = new Map(returned.map(({ variantId, qty }) => [variantId, qty]));
+  const lines = order.lines.map((line) => ({
+    ...line,
+    returnedQty: line.returnedQty + (unitsBack.get(line.variantId) ?? 0),
+  }));
+  const changed = lines.filter((line) => unitsBack.has(line.variantId));
+  await upsertRows(tx.db, 'orderLines', changed, { key: ['storeId', 'orderId', 'position'], replace: ['returnedQty'] });
+  await updateOrder(tx, order, { creditedCents: order.creditedCents + settlement.creditedCents });
+  await settlePoints(tx, order, { ...order, lines });
+  return settlement;
 }
 
 export function addRefunded(tx: StoreWriting, order: OrderRecord, amountCents: number) {

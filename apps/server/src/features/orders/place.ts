@@ -2,13 +2,16 @@ import { conflict, invalid, LIMITS } from '@retail-merchant/core';
 import { groupBy, sumOf } from '@retail-merchant/core/collections';
 import type { Customer } from '@retail-merchant/core/customers';
 import { formatMoney } from '@retail-merchant/core/money';
-import { priceBasket, rateOf, settleInFull, type Order, type Tender } from '@retail-merchant/core/orders';
+import { basketLinesOf, rateOf, settleInFull, type Order, type Tender } from '@retail-merchant/core/orders';
+import { covers, priceWithOffers } from '@retail-merchant/core/promotions';
 import { formatCount } from '@retail-merchant/core/text';
 import { localDate } from '@retail-merchant/core/time';
 import { flag, insertRows, newId, toJson, type StoreWriting } from '../../platform/index';
+import { countUse, promotionsFor } from '../promotions/index';
 import { logStockChange, nameOf, requireStock, StockLedger, type ListedVariantRow } from '../stock/index';
 import { changeCounts } from './counts';
 import { insertPayments } from './lifecycle';
+import { settlePoints } from './points';
 import type { OrderLineRow, OrderRecord, OrderRow } from './tables';
 
 interface Wanted {
@@ -38,17 +41,14 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
   const createdAt = request.soldAt && request.soldAt < now ? request.soldAt : now;
   const wanted = oneLinePerVariant(request.lines);
   if (!request.correctCount) requireStock(wanted);
-  if (request.promotionCode) throw conflict('PROMOTION_UNKNOWN', 'There is no promotion with that code.');
+  if (sumOf(wanted, ({ variant, qty }) => variant.priceCents * qty) > LIMITS.amountCents)
+    throw invalid('This order’s total is too large.', 'lines');
 
-  const priced = priceBasket({
-    lines: wanted.map((line) => ({
-      ...line,
-      unitPriceCents: line.variant.priceCents,
-      taxRateId: line.variant.taxRateId,
-    })),
-    tax: store.tax,
-  });
-  if (priced.subtotalCents > LIMITS.amountCents) throw invalid('This order’s total is too large.', 'lines');
+  const promotions = await promotionsFor(tx, request.promotionCode, createdAt);
+  const { promotion, ...priced } = priceWithOffers(
+    { lines: basketLinesOf(wanted), tax: store.tax },
+    { promotions, at: createdAt, hasCustomer: !!request.customer },
+  );
   const showAmount = (cents: number) => formatMoney(cents, store.currency, 'en');
   const payments = request.payments ? settleInFull(priced.totalCents, request.payments, showAmount) : [];
 
@@ -69,7 +69,9 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
     totalCents: priced.totalCents,
     paidCents: sumOf(payments, (payment) => payment.amountCents),
     refundedCents: 0,
-    promotionId: null,
+    creditedCents: 0,
+    promotionId: promotion?.id ?? null,
+    pointsPerUnit: promotion?.pointsPerUnit ?? 0,
     paymentRef: request.paymentRef || null,
     address: request.address || null,
     createdAt,
@@ -83,6 +85,7 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
     storeId: store.id,
     orderId: id,
     position,
+    productId: variant.productId,
     variantId: variant.id,
     name: nameOf(variant),
     sku: variant.sku,
@@ -95,6 +98,8 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
     taxCents: line.taxCents,
     totalCents: line.totalCents,
     tracked: variant.tracked,
+    promoted: flag(!!promotion && covers(promotion, line)),
+    returnedQty: 0,
   }));
   await insertRows(db, 'orders', [order]);
   await insertRows(db, 'orderLines', lines);
@@ -102,6 +107,8 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
   await takeStock(tx, order, wanted);
 
   const record = { ...order, customerName: request.customer?.name ?? null, lines };
+  if (promotion) await countUse(tx, promotion.id, 1);
+  await settlePoints(tx, null, record);
   tx.announce('orders');
   await tx.emit('order.placed', record);
   if (order.completedOn) await tx.emit('order.completed', { ...record, completedOn: order.completedOn });

@@ -1,6 +1,9 @@
+import type { Page } from '@retail-merchant/core';
 import { groupBy } from '@retail-merchant/core/collections';
-import { handle, paginate, prepared } from '../../platform/index';
+import { handle, paginate, prepared, type StoreReading } from '../../platform/index';
 import { loadCustomer } from '../customers/index';
+import { loadPromotion } from '../promotions/index';
+import type { OrderRow } from './tables';
 import { loadOrder, ordersOf, presentOrder } from './records';
 
 export const getOrder = handle('orders.get', async (context, { id }) => {
@@ -14,25 +17,36 @@ export const getOrder = handle('orders.get', async (context, { id }) => {
     .orderBy('p.id')
     .execute();
   const customer = order.customerId ? await loadCustomer(context, order.customerId) : null;
-  return { ...presentOrder(order), payments, customer };
+  const promotionName = order.promotionId && (await loadPromotion(context, order.promotionId)).name;
+  return { ...presentOrder(order), payments, customer, promotionName };
 });
 
-const linesOf = prepared((db, { storeId, orderIds }: { storeId: string; orderIds: string[] }) =>
+export const linesOf = prepared((db, { storeId, orderIds }: { storeId: string; orderIds: string[] }) =>
   db
     .selectFrom('orderLines')
     .select(['orderId', 'variantId', 'name', 'sku', 'qty', 'unitPriceCents', 'discountCents', 'taxCents', 'totalCents'])
+    .select('returnedQty')
     .where('storeId', '=', storeId)
     .where('orderId', 'in', orderIds)
     .orderBy('orderId')
     .orderBy('position'),
 );
 
-export const listOrders = handle('orders.byStatus', async (context, input) => {
-  const page = await paginate(ordersOf(context).where('o.status', '=', input.status), input, {
-    by: { 'o.createdAt': 'text', 'o.number': 'integer' },
-    descending: true,
-  });
+async function withLines(context: StoreReading, page: Page<OrderRow & { customerName: string | null }>) {
   const lines = await linesOf(context.db, { storeId: context.store.id, orderIds: page.items.map(({ id }) => id) });
   const byOrder = groupBy(lines, (line) => line.orderId);
   return { ...page, items: page.items.map((order) => presentOrder({ ...order, lines: byOrder.get(order.id) ?? [] })) };
+}
+
+export const listOrders = handle('orders.byStatus', async (context, input) => {
+  const matching = ordersOf(context).where('o.status', '=', input.status);
+  return withLines(
+    context,
+    await paginate(matching, input, { by: { 'o.createdAt': 'text', 'o.number': 'integer' }, descending: true }),
+  );
+});
+
+export const ordersOfCustomer = handle('orders.byCustomer', async (context, input) => {
+  const theirs = ordersOf(context).where('o.customerId', '=', (await loadCustomer(context, input.customerId)).id);
+  return withLines(context, await paginate(theirs, input, { by: { 'o.number': 'integer' }, descending: true }));
 });

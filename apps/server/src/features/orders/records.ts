@@ -25,8 +25,9 @@ export async function loadOrder(context: StoreReading, id: string): Promise<Orde
   return { ...order, lines };
 }
 
-function presentLine({ variantId, name, sku, qty, unitPriceCents, discountCents, taxCents, totalCents }: OrderLine) {
-  return { variantId, name, sku, qty, unitPriceCents, discountCents, taxCents, totalCents };
+function presentLine(line: OrderLine): OrderLine {
+  const { variantId, name, sku, qty, unitPriceCents, discountCents, taxCents, totalCents, returnedQty } = line;
+  return { variantId, name, sku, qty, unitPriceCents, discountCents, taxCents, totalCents, returnedQty };
 }
 
 export function presentOrder(order: OrderRow & { customerName: string | null; lines: OrderLine[] }): Order {
@@ -46,6 +47,7 @@ export function presentOrder(order: OrderRow & { customerName: string | null; li
     deliveryFeeCents: order.deliveryFeeCents,
     totalCents: order.totalCents,
     paidCents: order.paidCents,
+    creditedCents: order.creditedCents,
     refundedCents: order.refundedCents,
     promotionId: order.promotionId,
     paymentState: paymentStateOf(order),

@@ -4,6 +4,8 @@ import type { Flag, Json } from '../../platform/index';
 export interface OrderRow extends Omit<Order, 'lines' | 'customerName' | 'paymentState' | 'pricesIncludeTax'> {
   /** Who made the sale. Null for a shopper's order. */
   memberId: string | null;
+  /** The loyalty promotion's rate at the sale, or 0. */
+  pointsPerUnit: number;
   taxes: Json<TaxCharge[]>;
   pricesIncludeTax: Flag;
   /** When the server got it. `createdAt` is when the sale was made, which may be earlier. */
@@ -16,11 +18,14 @@ export interface OrderLineRow extends OrderLine {
   storeId: string;
   orderId: string;
   position: number;
+  productId: string;
   category: string;
   unitCostCents: number | null;
   taxRateId: string | null;
   /** Whether the line took stock, and so has any to give back. */
   tracked: Flag;
+  /** Whether the order's promotion covers it. */
+  promoted: Flag;
 }
 
 interface PaymentRow {

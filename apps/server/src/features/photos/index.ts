@@ -1,6 +1,6 @@
 import { invalid, notFound, type FileContent } from '@retail-merchant/core';
 import { photoUrl, type PhotoSize } from '@retail-merchant/core/photos';
-import { handle, insertRows, newId, type Feature, type StoreReading } from '../../platform/index';
+import { handle, insertRows, newId, type Feature, type StoreReading, type StoreWriting } from '../../platform/index';
 import { encodePhoto } from './encode';
 import type { PhotoPurpose } from './tables';
 
@@ -32,21 +32,26 @@ export async function readPhoto(
   return { name: `${id}.jpg`, type: 'image/jpeg', bytes };
 }
 
+/** The slow half of an upload, for a handler's `prepare`. Gives the photo's id. */
+export async function storePhoto({ store, services }: StoreReading, file: FileContent): Promise<string> {
+  const id = newId();
+  const { full, thumb } = await encodePhoto(file.bytes);
+  await Promise.all([
+    services.files.put(fileKey(store.id, id, 'full'), full),
+    services.files.put(fileKey(store.id, id, 'thumb'), thumb),
+  ]);
+  return id;
+}
+
+export async function recordPhoto({ db, store, now }: StoreWriting, purpose: PhotoPurpose, id: string) {
+  await insertRows(db, 'photos', [{ storeId: store.id, id, purpose, createdAt: now }]);
+  return id;
+}
+
 export const photos: Feature = [
   handle('photos.upload', {
-    async prepare({ store, services }, { file }) {
-      const id = newId();
-      const { full, thumb } = await encodePhoto(file.bytes);
-      await Promise.all([
-        services.files.put(fileKey(store.id, id, 'full'), full),
-        services.files.put(fileKey(store.id, id, 'thumb'), thumb),
-      ]);
-      return id;
-    },
-    async run({ db, store, now }, _, id) {
-      await insertRows(db, 'photos', [{ storeId: store.id, id, purpose: 'product', createdAt: now }]);
-      return { id, url: photoUrl(id) };
-    },
+    prepare: (context, { file }) => storePhoto(context, file),
+    run: async (tx, _, id) => ({ id: await recordPhoto(tx, 'product', id), url: photoUrl(id) }),
   }),
   handle('photos.get', (context, input) => readPhoto(context, 'product', input)),
 ];

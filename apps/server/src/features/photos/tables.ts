@@ -1,5 +1,5 @@
 /** Decides who may see a photo. */
-export type PhotoPurpose = 'product';
+export type PhotoPurpose = 'product' | 'return';
 
 declare module '../../platform/database/tables' {
   interface Tables {

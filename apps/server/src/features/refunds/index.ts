@@ -1,10 +1,11 @@
 import { handle, listen, requireAccess, wholeList, type Feature } from '../../platform/index';
 import { loadOrder } from '../orders/index';
 import type { RefundProvider } from './provider';
-import { loadRefund, presentRefund, refundsOfOrder, startRefund, updateRefund } from './records';
+import { loadRefund, presentRefund, refundsOfOrder, retryRefund, startRefund } from './records';
 import { sendRefund } from './send';
 
 export type { RefundProvider } from './provider';
+export { retryRefund, startRefund } from './records';
 
 export const refunds = (provider: RefundProvider | undefined): Feature => [
   sendRefund(provider),
@@ -22,10 +23,7 @@ export const refunds = (provider: RefundProvider | undefined): Feature => [
       answer: async (context, id) => presentRefund(await loadRefund(context, id)),
     },
     async run(tx, { id }) {
-      if ((await loadRefund(tx, id)).status === 'failed') {
-        await updateRefund(tx, id, { status: 'pending', failure: null });
-        await tx.enqueue('refund.send', { refundId: id });
-      }
+      await retryRefund(tx, id);
       return presentRefund(await loadRefund(tx, id));
     },
   }),

@@ -8,6 +8,8 @@ export interface RefundRequest {
 }
 
 export interface RefundProvider {
+  /** How long to wait for an answer. It must stay under a job's lease of a minute. */
+  timeoutMs?: number;
   refund(request: RefundRequest): Promise<{ id: string; amountCents: number; status: 'succeeded' | 'failed' }>;
 }
 

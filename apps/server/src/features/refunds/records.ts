@@ -59,3 +59,10 @@ export async function startRefund(tx: StoreWriting, order: OrderRecord, amountCe
   tx.announce('orders');
   return refund;
 }
+
+/** Does nothing unless the refund has failed. The provider gets the same key again, so it cannot pay twice. */
+export async function retryRefund(tx: StoreWriting, id: string) {
+  if ((await loadRefund(tx, id)).status !== 'failed') return;
+  await updateRefund(tx, id, { status: 'pending', failure: null });
+  await tx.enqueue('refund.send', { refundId: id });
+}

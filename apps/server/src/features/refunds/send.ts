@@ -19,12 +19,12 @@ export const sendRefund = (outsideProvider: RefundProvider | undefined) =>
     });
     if (!request) return;
 
-    const answer = await pTimeout(provider.refund(request), { milliseconds: PROVIDER_TIMEOUT_MS }).catch(
-      (error: unknown) => {
-        services.log.warn({ err: error, refundId }, 'The refund provider did not answer');
-        return null;
-      },
-    );
+    const answer = await pTimeout(provider.refund(request), {
+      milliseconds: provider.timeoutMs ?? PROVIDER_TIMEOUT_MS,
+    }).catch((error: unknown) => {
+      services.log.warn({ err: error, refundId }, 'The refund provider did not answer');
+      return null;
+    });
 
     await transact(async (tx) => {
       const refund = await loadRefund(tx, refundId);
@@ -36,5 +36,6 @@ export const sendRefund = (outsideProvider: RefundProvider | undefined) =>
       const refundedOn = localDate(tx.now, tx.store.timezone);
       await updateRefund(tx, refundId, { status: 'succeeded', failure: null, providerRef: answer.id, refundedOn });
       await addRefunded(tx, await loadOrder(tx, refund.orderId), refund.amountCents);
+      await tx.emit('refund.succeeded', refund);
     });
   });

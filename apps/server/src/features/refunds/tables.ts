@@ -21,6 +21,9 @@ declare module '../../platform/database/tables' {
 }
 
 declare module '../../platform/pipeline/context' {
+  interface Events {
+    'refund.succeeded': Pick<RefundRow, 'id' | 'orderId' | 'amountCents'>;
+  }
   interface Jobs {
     'refund.send': { refundId: string };
   }

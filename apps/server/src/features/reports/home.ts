@@ -1,4 +1,5 @@
 import { can, ORDER_READERS, PRODUCT_READERS, type Access } from '@retail-merchant/core/access';
+import { OPEN_RETURN_STATUSES } from '@retail-merchant/core/returns';
 import { localDate } from '@retail-merchant/core/time';
 import type { Expression, SqlBool } from 'kysely';
 import { handle } from '../../platform/index';
@@ -32,8 +33,11 @@ export const homeSummary = handle('home.summary', async ({ db, store, member, no
     orders,
     lowStock: await ifAllowed(PRODUCT_READERS, () => countLevels(isLowStock)),
     recounts: await ifAllowed('stock', () => countLevels(needsRecount)),
-    // A store cannot have returns or conversations yet.
-    openReturns: can(member, 'returns') ? 0 : null,
+    openReturns: await ifAllowed(['returns', 'refunds'], async () => {
+      const open = db.selectFrom('returns').where('storeId', '=', store.id).where('status', 'in', OPEN_RETURN_STATUSES);
+      return (await open.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+    }),
+    // A store cannot have conversations yet.
     unreadChats: can(member, 'chat') ? 0 : null,
     hasProducts: (await onSale.limit(1).execute()).length > 0,
   };

@@ -5,9 +5,17 @@ export interface DailySalesRow {
   orderCount: number;
 }
 
+interface Sold {
+  storeId: string;
+  units: number;
+  revenueCents: number;
+}
+
 declare module '../../platform/database/tables' {
   interface Tables {
     dailySales: DailySalesRow;
-    monthlyVariantSales: { storeId: string; month: string; variantId: string; units: number; revenueCents: number };
+    monthlyVariantSales: Sold & { month: string; variantId: string };
+    dailyVariantSales: Sold & { productId: string; date: string; variantId: string };
+    dailyCategorySales: Sold & { date: string; category: string };
   }
 }

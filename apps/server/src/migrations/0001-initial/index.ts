@@ -2,12 +2,15 @@ import type { Migration } from '../../platform/database/schema';
 import { accountTables } from './accounts';
 import { catalogTables } from './catalog';
 import { customerTables } from './customers';
+import { deliveryTables } from './deliveries';
 import { importTables } from './imports';
 import { notificationTables } from './notifications';
 import { orderTables } from './orders';
 import { platformTables } from './platform';
+import { promotionTables } from './promotions';
 import { refundTables } from './refunds';
 import { reportTables } from './reports';
+import { returnTables } from './returns';
 import { stockTables } from './stock';
 import { storeTables } from './stores';
 
@@ -19,8 +22,11 @@ const parts = [
   catalogTables,
   stockTables,
   importTables,
+  promotionTables,
   orderTables,
   refundTables,
+  deliveryTables,
+  returnTables,
   notificationTables,
   reportTables,
 ];

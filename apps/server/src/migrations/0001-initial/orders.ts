@@ -19,8 +19,10 @@ export async function orderTables(schema: Schema) {
       deliveryFeeCents: 'integer',
       totalCents: 'integer',
       paidCents: 'integer',
+      creditedCents: 'integer',
       refundedCents: 'integer',
       promotionId: 'text?',
+      pointsPerUnit: 'integer',
       paymentRef: 'text?',
       address: 'text?',
       createdAt: 'text',
@@ -35,11 +37,15 @@ export async function orderTables(schema: Schema) {
       references: { customers: 'customerId' },
       checks: {
         refundsWithinPayments: '"refundedCents" <= "paidCents"',
-        paymentsWithinTotal: '"paidCents" <= "totalCents"',
+        paymentsWithinTotal: '"paidCents" + "creditedCents" <= "totalCents"',
       },
     },
   );
   await schema.index('ordersByStatus', 'orders', ['storeId', 'status', 'createdAt', 'number']);
+  await schema.index('ordersByCustomer', 'orders', ['storeId', 'customerId', 'number'], {
+    where: '"customerId" is not null',
+  });
+  await schema.index('ordersByPromotion', 'orders', ['storeId', 'promotionId'], { where: '"promotionId" is not null' });
 
   await schema.table(
     'orderLines',
@@ -47,6 +53,7 @@ export async function orderTables(schema: Schema) {
       storeId: 'text',
       orderId: 'text',
       position: 'integer',
+      productId: 'text',
       variantId: 'text',
       name: 'text',
       sku: 'text',
@@ -59,8 +66,14 @@ export async function orderTables(schema: Schema) {
       taxCents: 'integer',
       totalCents: 'integer',
       tracked: 'integer',
+      promoted: 'integer',
+      returnedQty: 'integer',
     },
-    { key: ['storeId', 'orderId', 'position'], references: { orders: 'orderId', variants: 'variantId' } },
+    {
+      key: ['storeId', 'orderId', 'position'],
+      references: { orders: 'orderId', variants: 'variantId' },
+      checks: { returnsWithinSale: '"returnedQty" <= qty' },
+    },
   );
 
   await schema.table(

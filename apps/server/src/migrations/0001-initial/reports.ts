@@ -12,4 +12,14 @@ export async function reportTables(schema: Schema) {
     { key: ['storeId', 'month', 'variantId'] },
   );
   await schema.index('monthlyVariantSalesByUnits', 'monthlyVariantSales', ['storeId', 'month', 'units']);
+  await schema.table(
+    'dailyVariantSales',
+    { storeId: 'text', productId: 'text', date: 'text', variantId: 'text', units: 'integer', revenueCents: 'integer' },
+    { key: ['storeId', 'productId', 'date', 'variantId'] },
+  );
+  await schema.table(
+    'dailyCategorySales',
+    { storeId: 'text', date: 'text', category: 'text', units: 'integer', revenueCents: 'integer' },
+    { key: ['storeId', 'date', 'category'] },
+  );
 }

@@ -1,0 +1,235 @@
+import { headersOf } from '@retail-merchant/client';
+import { contract, pathOf } from '@retail-merchant/core';
+import sharp from 'sharp';
+import { beforeAll, expect, test } from 'vitest';
+import { formWith, openShop, runningPromotion, signUp, useServer } from './testing/index';
+
+// Who may make each call, written from the rules of access and not from the contract.
+// O, M, C and D are the default roles. The input is a good one, so that an allowed call really runs.
+const STORE_CALLS = {
+  'stores.update': ['O', { name: 'Other' }],
+  'stores.rotateChannelKey': ['O'],
+  'stores.setTax': ['O', { pricesIncludeTax: true, rates: [] }],
+  'staff.list': ['O'],
+  'staff.roles': ['O'],
+  'staff.invite': ['O', (has) => ({ email: 'new@example.com', roleId: has.role })],
+  'staff.resendInvite': ['O', (has) => ({ id: has.invited })],
+  'staff.remove': ['O', (has) => ({ id: has.invited })],
+  'staff.setRole': ['O', (has) => ({ id: has.invited, roleId: has.role })],
+  'staff.saveRole': ['O', (has) => ({ id: has.role, name: 'Packer', permissions: [] })],
+  'staff.deleteRole': ['O', (has) => ({ id: has.role })],
+  'activity.list': ['O'],
+  'photos.upload': ['OM', () => formWith(picture)],
+  'photos.get': ['OMC', (has) => ({ id: has.photo })],
+  'customers.list': ['OMC'],
+  'customers.get': ['OMC', (has) => ({ id: has.customer })],
+  'customers.points': ['OMC', (has) => ({ id: has.customer })],
+  'customers.save': ['OMC', (has) => ({ id: has.customer, name: 'Ann' })],
+  'stock.adjust': ['OM', (has) => ({ variantId: has.variant, delta: 1, reason: 'received' })],
+  'stock.movements': ['OM', (has) => ({ variantId: has.variant })],
+  'stock.recountList': ['OM'],
+  'variants.get': ['OMC', (has) => ({ ids: [has.variant] })],
+  'variants.lookup': ['OMC', { code: 'MUG' }],
+  'variants.bestSellers': ['OMC'],
+  'products.create': ['OM', { name: 'Cap', variants: [{ sku: 'CAP', priceCents: 1 }] }],
+  'products.update': [
+    'OM',
+    (has) => ({ id: has.product, name: 'Cup', variants: [{ id: has.variant, sku: 'CUP', priceCents: 1 }] }),
+  ],
+  'products.archive': ['OM', (has) => ({ ids: [has.product] })],
+  'products.restore': ['OM', (has) => ({ ids: [has.product] })],
+  'products.get': ['OMC', (has) => ({ id: has.product })],
+  'products.list': ['OMC'],
+  'products.categories': ['OMC'],
+  'imports.preview': ['OM', () => formWith(CSV)],
+  'imports.commit': ['OM', (has) => ({ id: has.import })],
+  'promotions.create': ['OM', (has) => runningPromotion({ scope: 'products', targetIds: [has.product] })],
+  'promotions.update': ['OM', (has) => runningPromotion({ id: has.promotion })],
+  'promotions.pause': ['OM', (has) => ({ id: has.promotion })],
+  'promotions.end': ['OM', (has) => ({ id: has.promotion })],
+  'promotions.get': ['OM', (has) => ({ id: has.promotion })],
+  'promotions.performance': ['OM', (has) => ({ id: has.promotion })],
+  'promotions.list': ['OMC'],
+  'promotions.forTill': ['OMC'],
+  'orders.recordSale': [
+    'OMC',
+    (has) => ({ lines: [{ variantId: has.variant, qty: 1 }], payments: [{ tender: 'cash' }] }),
+  ],
+  'orders.recordPayment': ['OMC', (has) => ({ id: has.pending, tender: 'cash' })],
+  'orders.complete': ['OMC', (has) => ({ id: has.pending })],
+  'orders.cancel': ['OMC', (has) => ({ id: has.pending, reason: 'No' })],
+  'orders.get': ['OMC', (has) => ({ id: has.pending })],
+  'orders.byStatus': ['OMC', { status: 'pending' }],
+  'orders.byCustomer': ['OMC', (has) => ({ customerId: has.customer })],
+  'refunds.forOrder': ['OMC', (has) => ({ orderId: has.sale })],
+  'refunds.retry': ['OMC', (has) => ({ id: has.refund })],
+  'deliveries.create': ['OM', (has) => ({ ...PLAN, orderId: has.sale })],
+  'deliveries.update': ['OM', (has) => ({ ...PLAN, id: has.delivery })],
+  // The delivery is assigned to the Driver. To the Clerk, in lower case, it does not exist.
+  'deliveries.advance': ['OMcD', (has) => ({ id: has.delivery, status: 'picked_up' })],
+  'deliveries.get': ['OMCD', (has) => ({ id: has.delivery })],
+  'deliveries.mine': ['OMCD'],
+  'deliveries.list': ['OM'],
+  'deliveries.forOrder': ['OMC', (has) => ({ orderId: has.pending })],
+  'deliveries.drivers': ['OM'],
+  'returns.create': [
+    'OMC',
+    (has) => ({ orderId: has.sale, lines: [{ variantId: has.variant, qty: 1 }], reason: 'No' }),
+  ],
+  'returns.approve': ['OM', (has) => ({ id: has.return })],
+  'returns.reject': ['OMC', (has) => ({ id: has.return })],
+  'returns.receive': ['OMC', (has) => ({ id: has.return })],
+  'returns.scan': ['OMC', (has) => ({ qrToken: has.qrToken })],
+  'returns.get': ['OMC', (has) => ({ id: has.return })],
+  'returns.code': ['OMC', (has) => ({ id: has.return })],
+  'returns.photo': ['OMC', (has) => ({ id: has.returnPhoto })],
+  'returns.list': ['OMC'],
+  'returns.forOrder': ['OMC', (has) => ({ orderId: has.sale })],
+  'returns.trends': ['OMC', { from: '2027-01-01', to: '2027-01-31' }],
+  'notifications.list': ['OMC'],
+  'notifications.unread': ['OMC'],
+  'notifications.markRead': ['OMC', (has) => ({ throughId: has.notification })],
+  'notifications.preferences': ['OMC'],
+  'notifications.setPreferences': ['OMC', { mutedKinds: [] }],
+  'home.summary': ['OMC'],
+};
+
+const SHOPPER = { name: 'Ana', phone: '+13125550142' };
+const CHANNEL_CALLS = {
+  'shopper.order': () => ({ customer: SHOPPER, lines: [{ sku: 'MUG', qty: 1 }] }),
+  'shopper.catalog': () => ({}),
+  'shopper.photo': (has) => ({ id: has.photo }),
+  'shopper.return': (has) => ({ orderId: has.sale, customer: SHOPPER, lines: [{ sku: 'MUG', qty: 1 }], reason: 'No' }),
+  'shopper.uploadReturnPhoto': () => formWith(picture),
+  'shopper.returnCode': (has) => ({ id: has.return }),
+  'shopper.returnPhoto': (has) => ({ id: has.returnPhoto }),
+};
+const PERSONAL_CALLS = [
+  'auth.signOut',
+  'account.get',
+  'account.devices',
+  'account.signOutDevice',
+  'account.changePassword',
+  'account.delete',
+  'stores.create',
+  'stores.mine',
+  'invitations.accept',
+];
+const PUBLIC_CALLS = [
+  'auth.options',
+  'auth.signUp',
+  'auth.signIn',
+  'auth.signInWithApple',
+  'auth.requestReset',
+  'auth.resetPassword',
+  'invitations.get',
+];
+
+const CSV = 'sku,name,price\nPEN,Pen,1';
+const PLAN = { address: 'Here', windowStart: '2027-01-01T10:00:00Z', windowEnd: '2027-01-01T11:00:00Z' };
+const picture = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'red' } })
+  .png()
+  .toBuffer();
+const server = useServer();
+let people, outsider;
+
+beforeAll(async () => {
+  people = await Promise.all(Array.from({ length: 5 }, () => signUp(server)));
+  outsider = await openShop(server);
+});
+
+function forStore(storeId, input) {
+  if (!(input instanceof FormData)) return { storeId, ...input };
+  input.set('storeId', storeId);
+  return input;
+}
+
+/** A store with one of everything, and a member of each kind. */
+async function furnishedStore() {
+  const shop = await openShop(server, {}, people[0]);
+  const [M, C, D, removed] = await Promise.all(
+    ['Manager', 'Clerk', 'Driver', 'Owner'].map((role, at) => shop.addMember(role, people[at + 1])),
+  );
+  await shop.call('staff.remove', { id: removed.id });
+  const idOf = async (name, input) => (await shop.call(name, input)).id;
+  const mug = await shop.addItem('MUG', { stock: 99 });
+  const pending = await shop.shopperOrders([[mug, 1]]);
+  const notification = (await shop.call('notifications.unread', {})).newest.id;
+  const sale = await shop.sell([[mug, 9]], { customerId: pending.customerId });
+  const asked = { orderId: sale.id, lines: [{ variantId: mug.id, qty: 1 }], reason: 'No' };
+  const requested = await shop.call('returns.create', asked);
+  const role = await idOf('staff.saveRole', { name: 'Packer', permissions: [] });
+  const has = {
+    role,
+    notification,
+    variant: mug.id,
+    product: mug.productId,
+    pending: pending.id,
+    customer: pending.customerId,
+    sale: sale.id,
+    return: requested.id,
+    qrToken: requested.qrToken,
+    refund: (await shop.call('returns.create', { ...asked, finish: true })).refundId,
+    invited: await idOf('staff.invite', { email: 'invited@example.com', roleId: role }),
+    photo: await idOf('photos.upload', formWith(picture)),
+    returnPhoto: (await shop.channel.call('shopper.uploadReturnPhoto', forStore(shop.store.id, formWith(picture)))).id,
+    import: await idOf('imports.preview', formWith(CSV)),
+    promotion: await idOf('promotions.create', runningPromotion({ code: 'TEN' })),
+    delivery: await idOf('deliveries.create', { ...PLAN, orderId: pending.id, driverMemberId: D.id }),
+  };
+  return { shop, has, removed, members: { D, C, M, O: shop } };
+}
+
+/** Plain HTTP, since some calls answer with a file. A 409 has passed the door too: a rule of the shop stopped it. */
+async function statusOf(caller, name, input = {}) {
+  const isForm = input instanceof FormData;
+  const headers = { ...headersOf(caller), ...(!isForm && { 'content-type': 'application/json' }) };
+  const url = server.url + pathOf(name);
+  const response = await (contract[name].method === 'GET'
+    ? fetch(`${url}?${new URLSearchParams(input)}`, { headers })
+    : fetch(url, { method: 'POST', headers, body: isForm ? input : JSON.stringify(input) }));
+  await response.arrayBuffer();
+  return response.status === 409 ? 200 : response.status;
+}
+
+test('every call in the contract is in these tables', () => {
+  expect(
+    [...Object.keys(STORE_CALLS), ...Object.keys(CHANNEL_CALLS), ...PERSONAL_CALLS, ...PUBLIC_CALLS].sort(),
+  ).toEqual(Object.keys(contract).sort());
+});
+
+test.each(Object.entries(STORE_CALLS))('%s', async (name, [allowed, input = {}]) => {
+  const { shop, has, removed, members } = await furnishedStore();
+  const takesIds = typeof input === 'function' && input.length > 0;
+  const status = (caller) => statusOf(caller, name, typeof input === 'function' ? input(has) : input);
+  const storeId = shop.store.id;
+
+  const got = {
+    noToken: await status({ storeId }),
+    channelKey: await status({ ...shop.channel, storeId }),
+    removed: await status(removed),
+    outsider: await status({ ...outsider, storeId }),
+  };
+  const expected = { noToken: 401, channelKey: 401, removed: 403, outsider: 404 };
+  if (takesIds) [got.foreignIds, expected.foreignIds] = [await status(outsider), 404];
+  for (const [letter, member] of Object.entries(members)) {
+    got[letter] = await status(member);
+    expected[letter] = allowed.includes(letter) ? 200 : allowed.includes(letter.toLowerCase()) ? 404 : 403;
+  }
+  expect(got).toEqual(expected);
+});
+
+test.each(Object.entries(CHANNEL_CALLS))('%s', async (name, input) => {
+  const { shop, has } = await furnishedStore();
+  const status = (caller, { store } = shop) => statusOf(caller, name, forStore(store.id, input(has)));
+  expect([await status({}), await status(shop), await status(outsider.channel), await status(shop.channel)]).toEqual([
+    401, 401, 401, 200,
+  ]);
+  if (input.length > 0) expect(await status(outsider.channel, outsider)).toBe(404);
+});
+
+test('personal calls need a token, and public ones do not', async () => {
+  for (const name of PERSONAL_CALLS)
+    expect([name, await statusOf({}, name), await statusOf(outsider.channel, name)]).toEqual([name, 401, 401]);
+  for (const name of PUBLIC_CALLS) expect([200, 400]).toContain(await statusOf({}, name));
+});

@@ -1,0 +1,23 @@
+import type { Feature } from '../../platform/index';
+import { approve, createReturn, finishWithRefund, receive, reject, scan } from './commands';
+import { getCode, getPhoto, getReturn, listReturns, returnsOfOrder } from './queries';
+import { trends } from './trends';
+
+export { requestReturn } from './lifecycle';
+export { qrCodeOf } from './queries';
+export { loadPresentedReturn, recallReturn } from './records';
+
+export const returns: Feature = [
+  createReturn,
+  approve,
+  reject,
+  receive,
+  scan,
+  finishWithRefund,
+  getReturn,
+  listReturns,
+  returnsOfOrder,
+  getCode,
+  getPhoto,
+  trends,
+];

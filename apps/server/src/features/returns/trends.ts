@@ -1,0 +1,57 @@
+import { groupBy, sumOf } from '@retail-merchant/core/collections';
+import { fold } from '@retail-merchant/core/text';
+import { fromJson, handle } from '../../platform/index';
+import { loadVariants } from '../stock/index';
+import { returnsOf } from './records';
+
+const SHOWN = 10;
+
+/** Returns asked for in the period and not rejected, beside what was sold in it. */
+export const trends = handle('returns.trends', async (context, { from, to }) => {
+  const requested = await returnsOf(context)
+    .clearSelect()
+    .select(['r.lines', 'r.reason'])
+    .where('r.createdOn', '>=', from)
+    .where('r.createdOn', '<=', to)
+    .where('r.status', '!=', 'rejected')
+    .execute();
+
+  const lines = await loadVariants(
+    context,
+    requested.flatMap((each) => fromJson(each.lines)),
+  );
+  const mostReturned = [...groupBy(lines, (line) => line.variant.productId)]
+    .map(([productId, own]) => ({
+      productId,
+      name: own[0]?.variant.productName ?? '',
+      returnedUnits: sumOf(own, (line) => line.qty),
+    }))
+    .sort((a, b) => b.returnedUnits - a.returnedUnits || a.name.localeCompare(b.name))
+    .slice(0, SHOWN);
+  const sold = await context.db
+    .selectFrom('dailyVariantSales')
+    .select(({ fn }) => ['productId', fn.sum<number>('units').as('units')])
+    .where('storeId', '=', context.store.id)
+    .where(
+      'productId',
+      'in',
+      mostReturned.map(({ productId }) => productId),
+    )
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .groupBy('productId')
+    .execute();
+
+  const reasons = [...groupBy(requested, ({ reason }) => fold(reason).replace(/[\s.!]+$/, '')).values()];
+  return {
+    returnCount: requested.length,
+    products: mostReturned.map((product) => ({
+      ...product,
+      soldUnits: sold.find(({ productId }) => productId === product.productId)?.units ?? 0,
+    })),
+    reasons: reasons
+      .map((same) => ({ reason: same[0]?.reason ?? '', count: same.length }))
+      .sort((a, b) => b.count - a.count || a.reason.localeCompare(b.reason))
+      .slice(0, SHOWN),
+  };
+});
