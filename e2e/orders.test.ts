@@ -49,7 +49,7 @@ test('on a wide screen an order opens beside its list, takes a payment, and comp
   await expect(orderRow(page)).toContainText('Part paid');
 
   await page.getByRole('radio', { name: 'Card' }).click();
-  await button(page, 'Complete and take $17.50 by card').click();
+  await button(page, 'Complete with $17.50 by card').click();
   await expect(shown(page, 'No orders are waiting')).toBeVisible();
   expect((await shop.call('orders.get', { id })).payments).toMatchObject([
     { tender: 'cash', amountCents: 1250 },
@@ -76,8 +76,7 @@ test('a channel key that is made in the app places an order, which polling shows
   await button(page, 'Replace key').click();
   const channel = callerFor({ serverUrl: shop.serverUrl, token: await field(page, 'Channel key').inputValue() });
   const storeId = await field(page, 'Store id').inputValue();
-  await button(page, 'Back').click();
-  await tab(page, 'Home').click();
+  await page.goto('/');
   await expect(button(page, 'Pending: 0')).toBeVisible();
 
   await channel.call('shopper.order', {

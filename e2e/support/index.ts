@@ -1,7 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { openShop, type Shop } from '../../apps/server/src/testing/shop';
 import { writeCameraFilm } from './camera';
-import { launchServer } from './server';
+import { launchServer } from '../../scripts/launch-server';
 
 export { expect };
 export { barcode } from './camera';

@@ -1,4 +1,4 @@
-import { launchServer } from './server';
+import { launchServer } from '../../scripts/launch-server';
 
 export default async function start() {
   globalThis.server ??= await launchServer();

@@ -15,7 +15,7 @@ describe('the main screens show the server’s data', () => {
   test.each([
     ['/', 'Sales today'],
     ['/orders', '#1 · Ana'],
-    ['/order/:order', 'Complete and take $25.00 by cash'],
+    ['/order/:order', 'Complete with $25.00 by cash'],
     ['/sell', '18 in stock'],
     ['/products', 'Stoneware mug'],
     ['/product/:product', 'MUG-1 · 4006381333931'],

@@ -1,10 +1,13 @@
 import { memoize } from '@retail-merchant/core/collections';
 import { amountAsText, formatMoney } from '@retail-merchant/core/money';
+import { instantAt, localDate, wallClock } from '@retail-merchant/core/time';
 import { deviceLocale } from '@/device/locale';
 import { useStore } from './membership';
 
 const { tag, decimalMark } = deviceLocale;
 const counts = new Intl.NumberFormat(tag);
+const percents = new Intl.NumberFormat(tag, { style: 'percent' });
+const days = new Intl.DateTimeFormat(tag, { timeZone: 'UTC', month: 'short', day: 'numeric' });
 const MINUTE_MS = 60_000;
 
 const formatsFor = memoize((currency: string) =>
@@ -16,6 +19,13 @@ const formatsFor = memoize((currency: string) =>
     return {
       date,
       time,
+      /** A calendar date, such as a report's. */
+      day: (calendarDate: string) => days.format(new Date(calendarDate)),
+      today: () => localDate(new Date().toISOString(), timeZone),
+      /** To and from what the store's own clock shows, for date and time fields. */
+      clock: (instant = new Date().toISOString()) => wallClock(instant, timeZone),
+      instantAt: (clock: string) => instantAt(clock, timeZone),
+      percent: (share: number) => percents.format(share),
       dateTime: (instant: string) => `${date(instant)}, ${time(instant)}`,
       money: (cents: number) => formatMoney(cents, currency, tag),
       /** For a field, without sign or thousands marks. */

@@ -110,6 +110,19 @@ export function Chip({ label, onPress, on, icon, removable }: ChipProps) {
   );
 }
 
+/** Ready answers for the field above. */
+export function Suggestions({ of, onPick }: { of: readonly string[]; onPick(suggestion: string): void }) {
+  const styles = useStyles();
+  if (of.length === 0) return null;
+  return (
+    <View style={styles.choices}>
+      {of.map((suggestion) => (
+        <Chip key={suggestion} label={suggestion} onPress={() => onPick(suggestion)} />
+      ))}
+    </View>
+  );
+}
+
 /** Filters above a list, scrolling sideways. */
 export function FilterBar({ children }: { children: ReactNode }) {
   const styles = useStyles();

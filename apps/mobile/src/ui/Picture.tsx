@@ -28,11 +28,17 @@ export function Picture({ name, source, size = 'small' }: PictureProps) {
   );
 }
 
+/** Shown whole, for a picture that has to be read. */
+export function LargePicture({ label, source }: { label: string; source: ImageSource | undefined }) {
+  return <Image source={source} alt={label} contentFit="contain" style={styles.large} />;
+}
+
 export function Logo() {
   return <Image source={require('../../assets/icon.png') as number} alt="" style={styles.logo} />;
 }
 
 const styles = StyleSheet.create({
   frame: { borderRadius: RADIUS, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  large: { height: SIZE.viewfinder },
   logo: { width: SIZE.control, height: SIZE.control, borderRadius: RADIUS },
 });

@@ -1,7 +1,7 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowTitle } from '@/device/window-title';
 import { IconButton } from './Button';
@@ -84,6 +84,11 @@ export function Screen({ title, subtitle, back, actions, band, footer, full, chi
 /** The ground under everything, so that nothing white shows between screens in the dark. */
 export function Backdrop({ children }: { children: ReactNode }) {
   return <View style={useStyles().screen}>{children}</View>;
+}
+
+/** Hides whatever is beneath it. */
+export function Cover({ children }: { children: ReactNode }) {
+  return <View style={[useStyles().screen, StyleSheet.absoluteFill]}>{children}</View>;
 }
 
 /** Screens draw their own band, so a stack draws none. */

@@ -12,6 +12,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { Choices, type ChoicesProps } from './Choices';
+import { DateField, type DateFieldProps } from './DateField';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
 import { Toggle, type ToggleProps } from './Toggle';
@@ -98,10 +99,24 @@ export function FormSelect<Values extends FieldValues, Parsed>({
 export function FormChoices<Values extends FieldValues, Parsed>({
   control,
   name,
+  onChosen,
   ...props
-}: Bound<Values, Parsed> & Unbound<ChoicesProps<string>>) {
+}: Bound<Values, Parsed> & Unbound<ChoicesProps<string>> & { onChosen?(): void }) {
   const { field } = useController({ control, name });
-  return <Choices {...props} value={field.value} onChange={field.onChange} />;
+  function choose(value: string) {
+    if (value !== field.value) onChosen?.();
+    field.onChange(value);
+  }
+  return <Choices {...props} value={field.value} onChange={choose} />;
+}
+
+export function FormDate<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...props
+}: Bound<Values, Parsed> & Unbound<DateFieldProps>) {
+  const { field, fieldState } = useController({ control, name });
+  return <DateField {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }
 
 export function FormToggle<Values extends FieldValues, Parsed>({

@@ -91,6 +91,7 @@ export const SIZE = {
   pane: 400,
   dialog: 460,
   column: 720,
+  chart: 132,
   viewfinder: 200,
 } as const;
 

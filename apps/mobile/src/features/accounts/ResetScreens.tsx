@@ -1,8 +1,8 @@
 import { contract } from '@retail-merchant/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
-import { callServer, startSession } from '@/data';
+import { callServer, startSession, useMemberships } from '@/data';
 import { DEVICE_NAME } from '@/device/name';
 import { Button, Empty, FormText, Notice, toast, useSavingForm, VERBATIM, Welcome } from '@/ui';
 import { useAuthOptions } from './AppleSignIn';
@@ -53,16 +53,19 @@ export function ForgotScreen() {
 
 export function ResetScreen() {
   const { '#': code = '' } = useLocalSearchParams<{ '#'?: string }>();
+  const [isDone, setDone] = useState(false);
+  const { isKnown, current } = useMemberships();
   const form = useSavingForm({
     schema: contract['auth.resetPassword'].input.pick({ password: true }),
     initial: { password: '' },
     async save({ password }) {
       const account = await callServer('auth.resetPassword', { code, password, device: DEVICE_NAME });
       toast({ title: 'Your password is changed' });
-      router.replace('/');
       startSession(account);
+      setDone(true);
     },
   });
+  if (isDone && isKnown) return <Redirect href={current ? '/' : '/create-store'} />;
   return (
     <Doorway title="New password" action="Save and sign in" form={form} others={backToSignIn}>
       <FormText

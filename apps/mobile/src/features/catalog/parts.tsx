@@ -1,5 +1,6 @@
+import { photoUrl } from '@retail-merchant/core/photos';
 import { isLow, variantName, type ListedVariant, type StockLevel } from '@retail-merchant/core/stock';
-import { useFormat, usePhotoSource } from '@/data';
+import { useFormat, useImageSource } from '@/data';
 import { ListRow, Picture, Pill, Text } from '@/ui';
 
 export function ProductPicture({
@@ -11,7 +12,7 @@ export function ProductPicture({
   photoId: string | null | undefined;
   size?: 'large';
 }) {
-  return <Picture name={name} source={usePhotoSource(photoId)} size={size} />;
+  return <Picture name={name} source={useImageSource(photoId && photoUrl(photoId, 'thumb'))} size={size} />;
 }
 
 /** Quiet while there is enough, and a pill once there is not. */

@@ -1,44 +1,37 @@
 import { contract } from '@retail-merchant/core';
-import { owedCents, tender, type Order, type Tender } from '@retail-merchant/core/orders';
+import { owedCents, tender, type Order } from '@retail-merchant/core/orders';
 import { useState } from 'react';
 import { z } from 'zod';
 import { requireUnlock, typedAmount, useCan, useCommand, useFormat, useStore } from '@/data';
 import {
   Button,
-  Chip,
   Choices,
   FormChoices,
   FormText,
   Halves,
   Notice,
-  Row,
+  Suggestions,
   Sheet,
   Text,
   toast,
   toastFailure,
   useSavingForm,
 } from '@/ui';
-import { TENDER_CHOICES } from './words';
-
-const SETTLEMENTS = [...TENDER_CHOICES, { value: 'later', label: 'Not paid yet' }] as const;
+import { describeSettlement, SETTLEMENTS, settlementInput, TENDER_CHOICES, type Settlement } from '../payments';
 
 export function OrderActions({ order }: { order: Order }) {
   const { money } = useFormat();
   const [sheet, setSheet] = useState<'pay' | 'cancel'>();
-  const [settlement, setSettlement] = useState<Tender | 'later'>('cash');
+  const [settlement, setSettlement] = useState<Settlement>('cash');
   const complete = useCommand('orders.complete');
   const owed = owedCents(order);
   const isPending = order.status === 'pending';
   const mayCancel = useCan()('refunds') || order.paidCents === 0;
   const close = () => setSheet(undefined);
 
-  const takes =
-    settlement === 'later'
-      ? 'unpaid'
-      : `and take ${money(owed)} ${settlement === 'other' ? 'another way' : `by ${settlement}`}`;
   const completeOrder = () =>
     complete
-      .run(settlement === 'later' ? { id: order.id, notPaidYet: true } : { id: order.id, tender: settlement })
+      .run({ id: order.id, ...settlementInput(settlement) })
       .then(() => toast({ title: `Order #${order.number} is completed` }), toastFailure);
 
   return (
@@ -47,7 +40,11 @@ export function OrderActions({ order }: { order: Order }) {
         <Choices unlabelled label="Paid by" choices={SETTLEMENTS} value={settlement} onChange={setSettlement} />
       )}
       {isPending && (
-        <Button label={owed > 0 ? `Complete ${takes}` : 'Complete'} busy={complete.isRunning} onPress={completeOrder} />
+        <Button
+          label={owed > 0 ? `Complete ${describeSettlement(settlement, money(owed))}` : 'Complete'}
+          busy={complete.isRunning}
+          onPress={completeOrder}
+        />
       )}
       <Halves>
         {owed > 0 && (
@@ -128,11 +125,7 @@ function CancelSheet({ order, onClose }: OrderSheetProps) {
     >
       <Text ink="muted">Its items go back into stock. This cannot be undone.</Text>
       <FormText control={control} name="reason" label="Reason" onSubmitEditing={submit} />
-      <Row gap={2} wrap>
-        {COMMON_REASONS.map((reason) => (
-          <Chip key={reason} label={reason} onPress={() => form.setValue('reason', reason, { shouldValidate: true })} />
-        ))}
-      </Row>
+      <Suggestions of={COMMON_REASONS} onPick={(reason) => form.setValue('reason', reason, { shouldValidate: true })} />
       <Notice>{failure}</Notice>
     </Sheet>
   );

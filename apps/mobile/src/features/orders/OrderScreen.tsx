@@ -1,24 +1,38 @@
 import { owedCents, type OrderDetail } from '@retail-merchant/core/orders';
-import Mail from 'lucide-react-native/icons/mail';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Phone from 'lucide-react-native/icons/phone';
-import { Linking } from 'react-native';
+import { CUSTOMER_READERS } from '@retail-merchant/core/access';
+import { router } from 'expo-router';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useAnswer, useCan, useFormat } from '@/data';
-import { Column, Figure, List, ListRow, Loaded, Notice, Pill, Row, Screen, Section, Text, toastFailure } from '@/ui';
+import { Column, Figure, IconButton, List, ListRow, Loaded, Notice, Pill, Row, Screen, Section, Text } from '@/ui';
+import { ContactRows } from '../customers';
+import { OrderDeliveries } from '../deliveries';
+import { TENDER_NAMES } from '../payments';
 import { Refunds } from '../refunds';
+import { OrderReturns } from '../returns';
 import { OrderActions } from './OrderActions';
-import { paymentPill, STATUS_PILLS, TENDER_NAMES } from './words';
+import { paymentPill, STATUS_PILLS } from './words';
 
 export function OrderScreen({ id }: { id: string }) {
   const format = useFormat();
   const answer = useAnswer('orders.get', { id });
   const order = answer.data;
-  const hasActions = useCan()('orders') && order && (order.status === 'pending' || owedCents(order) > 0);
+  const can = useCan();
+  const hasActions = can('orders') && order && (order.status === 'pending' || owedCents(order) > 0);
   return (
     <Screen
       title={order ? `Order #${order.number}` : 'Order'}
       subtitle={order && `${order.channel === 'online' ? 'Online' : 'In store'} · ${format.dateTime(order.createdAt)}`}
       back="/orders"
+      actions={
+        order?.customerId &&
+        can(CUSTOMER_READERS) && (
+          <IconButton
+            label="Open the customer"
+            icon={UserRound}
+            onPress={() => router.push(`/customer/${order.customerId}`)}
+          />
+        )
+      }
       footer={hasActions && <OrderActions order={order} />}
     >
       <Loaded from={answer}>
@@ -42,8 +56,6 @@ export function OrderScreen({ id }: { id: string }) {
   );
 }
 
-const openLink = (url: string) => Linking.openURL(url).catch(toastFailure);
-
 function Summary({ order }: { order: OrderDetail }) {
   const { name, phone, email } = order.customer ?? {};
   return (
@@ -57,17 +69,9 @@ function Summary({ order }: { order: OrderDetail }) {
       </Row>
       <Notice tone="neutral">{order.cancelReason && `Reason: ${order.cancelReason}`}</Notice>
       <Refunds orderId={order.id} />
-      {!!(phone ?? email ?? order.address) && (
-        <Section rows>
-          {!!phone && (
-            <ListRow icon={Phone} title={phone} onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)} />
-          )}
-          {!!email && (
-            <ListRow icon={Mail} title={email} onPress={() => openLink(`mailto:${encodeURIComponent(email)}`)} />
-          )}
-          {!!order.address && <ListRow icon={MapPin} title={order.address} />}
-        </Section>
-      )}
+      <ContactRows phone={phone} email={email} address={order.address} />
+      <OrderDeliveries order={order} />
+      <OrderReturns order={order} />
     </Column>
   );
 }
@@ -79,12 +83,15 @@ function Money({ order }: { order: OrderDetail }) {
     <Column pad={4} gap={5}>
       <Column gap={1}>
         {order.subtotalCents !== order.totalCents && <Figure label="Subtotal" value={money(order.subtotalCents)} />}
-        {order.discountCents > 0 && <Figure label="Discount" value={money(-order.discountCents)} />}
+        {order.discountCents > 0 && (
+          <Figure label={order.promotionName ?? 'Discount'} value={money(-order.discountCents)} />
+        )}
         {order.taxCents > 0 && (
           <Figure label={order.pricesIncludeTax ? 'Tax included' : 'Tax'} value={money(order.taxCents)} />
         )}
         {order.deliveryFeeCents > 0 && <Figure label="Delivery" value={money(order.deliveryFeeCents)} />}
         <Figure strong label="Total" value={money(order.totalCents)} />
+        {order.creditedCents > 0 && <Figure label="Returned before it was paid" value={money(-order.creditedCents)} />}
         {owed > 0 && owed < order.totalCents && <Figure label="Still owed" value={money(owed)} />}
       </Column>
       {order.payments.length > 0 && (

@@ -1,10 +1,11 @@
 import type { ShortVariant } from '@retail-merchant/core';
-import { priceCart, type Cart, type Order, type Tender } from '@retail-merchant/core/orders';
+import type { Order, Tender } from '@retail-merchant/core/orders';
 import { useRef, useState } from 'react';
-import { callServer, isRefusal, useCommand, useStore } from '@/data';
+import { callServer, isRefusal, useCommand } from '@/data';
 import { buzz } from '@/device/buzz';
 import { newId } from '@/device/ids';
 import { confirm, ListRow, Pill, Section } from '@/ui';
+import { usePricing, type Sale } from './usePricing';
 
 function offerCorrection(short: ShortVariant[]) {
   const rows = short.map(({ variantId, name, sku, wanted, available }) => (
@@ -27,37 +28,39 @@ function offerCorrection(short: ShortVariant[]) {
 
 /** Records an in-store sale for exactly the total that was shown. It resolves to undefined if none was made. */
 export function useSale() {
-  const { tax } = useStore();
+  const price = usePricing();
   const record = useCommand('orders.recordSale');
   // Kept until the sale is known to be in, so that no retry, by whatever tender, can make a second one.
   const orderId = useRef<string>(undefined);
   const isSelling = useRef(false);
   const [paying, setPaying] = useState<Tender>();
 
-  async function send(cart: Cart, tender: Tender, correctCount: boolean): Promise<Order | undefined> {
+  async function send(sale: Sale, tender: Tender, correctCount: boolean): Promise<Order | undefined> {
     const id = (orderId.current ??= newId());
-    const lines = cart.map(({ variant, qty }) => ({ variantId: variant.id, qty }));
+    const lines = sale.cart.map(({ variant, qty }) => ({ variantId: variant.id, qty }));
     try {
       return await record.run({
         id,
         lines,
-        payments: [{ tender, amountCents: priceCart(cart, tax).totalCents }],
+        payments: [{ tender, amountCents: price(sale).totalCents }],
         correctCount,
+        customerId: sale.customer?.id,
+        promotionCode: sale.entered?.code,
       });
     } catch (error) {
       if (isRefusal(error, 'ORDER_EXISTS')) return callServer('orders.get', { id });
       buzz('error');
       if (!isRefusal(error, 'INSUFFICIENT_STOCK')) throw error;
-      return (await offerCorrection(error.data?.short ?? [])) ? send(cart, tender, true) : undefined;
+      return (await offerCorrection(error.data?.short ?? [])) ? send(sale, tender, true) : undefined;
     }
   }
 
-  async function sell(cart: Cart, tender: Tender) {
+  async function sell(sale: Sale, tender: Tender) {
     if (isSelling.current) return undefined;
     isSelling.current = true;
     setPaying(tender);
     try {
-      const order = await send(cart, tender, false);
+      const order = await send(sale, tender, false);
       if (order) orderId.current = undefined;
       return order;
     } finally {
@@ -66,5 +69,5 @@ export function useSale() {
     }
   }
 
-  return { sell, paying };
+  return { sell, paying, price };
 }

@@ -1,8 +1,7 @@
-import { TENDERS, type Order, type OrderStatus, type PaymentState, type Tender } from '@retail-merchant/core/orders';
+import type { Order, OrderStatus, PaymentState } from '@retail-merchant/core/orders';
 import type { PillProps } from '@/ui';
+import { TENDER_CHOICES } from '../payments';
 
-export const TENDER_NAMES: Record<Tender, string> = { cash: 'Cash', card: 'Card', other: 'Other' };
-export const TENDER_CHOICES = TENDERS.map((value) => ({ value, label: TENDER_NAMES[value] }));
 export const TILL_TENDERS = TENDER_CHOICES.filter(({ value }) => value !== 'other');
 
 export const STATUS_PILLS: Record<OrderStatus, PillProps> = {
@@ -18,9 +17,10 @@ const PAYMENT_PILLS: Record<PaymentState, PillProps> = {
   partially_refunded: { label: 'Partially refunded', tone: 'neutral' },
 };
 
-export function paymentPill({ status, paymentState, paidCents, refundedCents }: Order): PillProps {
+export function paymentPill({ status, paymentState, paidCents, creditedCents, refundedCents }: Order): PillProps {
   if (status === 'canceled' && paidCents > refundedCents) return { label: 'Refund due', tone: 'danger' };
-  if (status === 'canceled' && paidCents === 0) return { label: 'Not charged' };
+  if (paidCents === 0 && (status === 'canceled' || (paymentState === 'paid' && creditedCents > 0)))
+    return { label: 'Not charged' };
   if (paymentState === 'unpaid' && paidCents > 0) return { label: 'Part paid', tone: 'warning' };
   return PAYMENT_PILLS[paymentState];
 }

@@ -6,16 +6,16 @@ import { Button, Column, Notice, toastFailure } from '@/ui';
 const HOW: Record<Tender, string> = { cash: 'in cash', card: 'to their card', other: 'the way they paid' };
 
 /** An order's refunds. The app moves no money, so each says what to hand back, and how. */
-export function Refunds({ orderId }: { orderId: string }) {
-  return useList('refunds.forOrder', { orderId }).data?.map((refund) => (
-    <RefundNotice key={refund.id} refund={refund} />
-  ));
+export function Refunds({ orderId, only }: { orderId: string; only?: string }) {
+  return useList('refunds.forOrder', { orderId })
+    .data?.filter(({ id }) => !only || id === only)
+    .map((refund) => <RefundNotice key={refund.id} refund={refund} />);
 }
 
 function RefundNotice({ refund }: { refund: Refund }) {
   const { money, dateTime } = useFormat();
   const retry = useCommand('refunds.retry');
-  const mayRetry = useCan()('refunds');
+  const mayRetry = useCan()(['refunds', 'returns']);
   if (refund.status === 'pending') return <Notice tone="accent">{`Refunding ${money(refund.amountCents)}…`}</Notice>;
   if (refund.status === 'succeeded') {
     const shares = refund.tenders.map(({ tender, amountCents }) => `${money(amountCents)} ${HOW[tender]}`);

@@ -1,5 +1,10 @@
-import { ANY_FLAG, type Access } from '@retail-merchant/core/access';
+import { ANY_FLAG, CUSTOMER_READERS, type Access } from '@retail-merchant/core/access';
 import { router, type Href } from 'expo-router';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import Contact from 'lucide-react-native/icons/contact';
+import Route from 'lucide-react-native/icons/route';
+import Truck from 'lucide-react-native/icons/truck';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Boxes from 'lucide-react-native/icons/boxes';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -21,6 +26,37 @@ interface Entry {
 }
 
 const MENU: Record<string, Entry[]> = {
+  Selling: [
+    {
+      title: 'Deliveries',
+      subtitle: 'Who takes what, and when',
+      icon: Truck,
+      href: '/deliveries',
+      access: 'deliveries',
+    },
+    { title: 'My tasks', subtitle: 'Deliveries assigned to you', icon: Route, href: '/tasks', access: ANY_FLAG },
+    {
+      title: 'Returns',
+      subtitle: 'Approve, scan and refund',
+      icon: Undo2,
+      href: '/returns',
+      access: ['returns', 'refunds'],
+    },
+    {
+      title: 'Customers',
+      subtitle: 'Their orders and points',
+      icon: Contact,
+      href: '/customers',
+      access: CUSTOMER_READERS,
+    },
+    {
+      title: 'Promotions',
+      subtitle: 'Discounts, flash sales and loyalty',
+      icon: BadgePercent,
+      href: '/promotions',
+      access: 'promotions',
+    },
+  ],
   Stock: [
     {
       title: 'Stock adjust',

@@ -2,9 +2,9 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { CurrentMembership, queryClient, useMemberships, useSession } from '@/data';
-import { Backdrop, DialogHost, Loading, ToastHost, useStackOptions, useTypeface } from '@/ui';
+import { Backdrop, Cover, DialogHost, Loading, ToastHost, useStackOptions, useTypeface } from '@/ui';
 import { UnreachableScreen } from '../accounts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -28,16 +28,23 @@ export function RootLayout() {
 
 /** Leads to sign-in, to Create Store or into the store, by who is here. */
 function Entrance() {
-  const isSignedIn = useSession((session) => !!session.account);
   const { query, current, isKnown } = useMemberships();
+  const isSignedIn = useSession((session) => !!session.account) && isKnown;
   const screenOptions = useStackOptions();
+  // The navigator starts only once it can tell which screens are open to this person, or it would drop their URL.
+  const [hasStarted, setStarted] = useState(false);
+  if (isKnown && !hasStarted) setStarted(true);
   // A failure is remembered while the retry runs, so that the screen does not flash.
-  if (!isKnown)
-    return query.errorUpdateCount > 0 ? (
-      <UnreachableScreen retry={query.refetch} isRetrying={query.isFetching} />
-    ) : (
-      <Loading />
-    );
+  const waiting = !isKnown && (
+    <Cover>
+      {query.errorUpdateCount > 0 ? (
+        <UnreachableScreen retry={query.refetch} isRetrying={query.isFetching} />
+      ) : (
+        <Loading />
+      )}
+    </Cover>
+  );
+  if (!hasStarted) return waiting;
   return (
     <CurrentMembership value={current}>
       <Stack screenOptions={screenOptions}>
@@ -56,6 +63,7 @@ function Entrance() {
           <Stack.Screen name="account" />
         </Stack.Protected>
       </Stack>
+      {waiting}
     </CurrentMembership>
   );
 }

@@ -1,11 +1,11 @@
 import { invalid } from '@retail-merchant/core';
 import { productFields } from '@retail-merchant/core/catalog';
 import { readNumber } from '@retail-merchant/core/money';
-import { priceCart, tender } from '@retail-merchant/core/orders';
+import { tender } from '@retail-merchant/core/orders';
 import { countDifference, variantName, type ListedVariant } from '@retail-merchant/core/stock';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { typedCount, useCan, useCommand, useFormat, useStore } from '@/data';
+import { typedCount, useCan, useCommand, useFormat } from '@/data';
 import { FormChoices, FormText, FormToggle, goBack, Page, Section, toast, useLeaveGuard, useSavingForm } from '@/ui';
 import { TILL_TENDERS, useSale } from '../orders';
 
@@ -34,7 +34,6 @@ function deltaOf({ reason, units, counted, includesHeld }: Omit<z.output<typeof 
 }
 
 export function useAdjustment(variant: ListedVariant) {
-  const { tax } = useStore();
   const format = useFormat();
   const adjust = useCommand('stock.adjust');
   const sale = useSale();
@@ -51,7 +50,7 @@ export function useAdjustment(variant: ListedVariant) {
     async save({ reason, note, ...values }) {
       const delta = deltaOf({ reason, ...values });
       if (reason === 'sale') {
-        const order = await sale.sell([{ variant, qty: values.units }], values.tender);
+        const order = await sale.sell({ cart: [{ variant, qty: values.units }] }, values.tender);
         if (!order) return;
         toast({ title: `Sold for ${format.money(order.totalCents)}`, body: `Order #${order.number}` });
       } else {
@@ -80,7 +79,7 @@ export function useAdjustment(variant: ListedVariant) {
     reason,
     action:
       reason === 'sale' && units
-        ? `Sell for ${format.money(priceCart([{ variant, qty: units }], tax).totalCents)}`
+        ? `Sell for ${format.money(sale.price({ cart: [{ variant, qty: units }] }).totalCents)}`
         : 'Save',
     outcome:
       delta === undefined || variant.stock + delta < 0

@@ -6,13 +6,12 @@ import { useWatch } from 'react-hook-form';
 import { useFormat, useList, useSnapshot, useStore } from '@/data';
 import {
   Button,
-  Chip,
   FormText,
   goBack,
   Loaded,
   Notice,
   Page,
-  Row,
+  Suggestions,
   Screen,
   Section,
   toast,
@@ -117,13 +116,10 @@ function CategoryField({ form }: { form: EditorForm }) {
   return (
     <>
       <FormText control={form.control} name="category" label="Category" />
-      {offered.length > 0 && (
-        <Row gap={2} wrap>
-          {offered.slice(0, SUGGESTED_CATEGORIES).map(({ name }) => (
-            <Chip key={name} label={name} onPress={() => form.setValue('category', name, { shouldDirty: true })} />
-          ))}
-        </Row>
-      )}
+      <Suggestions
+        of={offered.slice(0, SUGGESTED_CATEGORIES).map(({ name }) => name)}
+        onPick={(name) => form.setValue('category', name, { shouldDirty: true })}
+      />
     </>
   );
 }

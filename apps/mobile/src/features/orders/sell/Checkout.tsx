@@ -1,5 +1,5 @@
 import { sumOf } from '@retail-merchant/core/collections';
-import { priceCart, type Cart, type Tender } from '@retail-merchant/core/orders';
+import type { Cart, Tender } from '@retail-merchant/core/orders';
 import { countOf } from '@retail-merchant/core/text';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -9,13 +9,13 @@ import { buzz } from '@/device/buzz';
 import { Button, Figure, Halves, Notice } from '@/ui';
 import { useSale } from '../useSale';
 import { TILL_TENDERS } from '../words';
-import { refreshPrices, removeSold, useCart } from './cart';
+import { refreshPrices, removeSold, useCart, useExtras } from './cart';
 
 export function Checkout({ onSold }: { onSold(): void }) {
   const { money } = useFormat();
   const { tax } = useStore();
-  const cart = useCart();
-  const { sell, paying } = useSale();
+  const [cart, extras] = [useCart(), useExtras()];
+  const { sell, paying, price } = useSale();
   /** What became of the last try. It stands until the cart changes. */
   const [outcome, setOutcome] = useState<{ cart: Cart; tone: 'success' | 'danger'; message: string }>();
   const report = (tone: 'success' | 'danger', message: string) =>
@@ -23,7 +23,7 @@ export function Checkout({ onSold }: { onSold(): void }) {
 
   async function pay(tender: Tender) {
     try {
-      const order = await sell(useCart.getState(), tender);
+      const order = await sell({ cart: useCart.getState(), ...extras }, tender);
       if (!order) return;
       buzz();
       removeSold(order.lines);
@@ -36,11 +36,15 @@ export function Checkout({ onSold }: { onSold(): void }) {
     }
   }
 
-  const priced = priceCart(cart, tax);
+  const priced = price({ cart, ...extras });
   const current = outcome?.cart === cart ? outcome : undefined;
   return (
     <>
       {current && <Notice tone={current.tone}>{current.message}</Notice>}
+      <Notice tone="warning">{cart.length > 0 && !current && priced.codeProblem}</Notice>
+      {priced.promotion && priced.discountCents > 0 && (
+        <Figure label={priced.promotion.name} value={money(-priced.discountCents)} />
+      )}
       {!tax.pricesIncludeTax && priced.taxCents > 0 && <Figure label="Tax" value={money(priced.taxCents)} />}
       {(cart.length > 0 || !current) && (
         <Figure

@@ -10,6 +10,7 @@ import { NoMatch, ProductPicture, StockNote, useVariantFinder } from '../../cata
 import { addToCart, useCart } from './cart';
 import { CartLines } from './CartLines';
 import { Checkout } from './Checkout';
+import { SaleExtras } from './SaleExtras';
 
 type PhoneView = 'items' | 'cart';
 
@@ -34,7 +35,12 @@ export function SellScreen() {
       empty={finder.isSearching ? <NoMatch /> : <NothingToSell />}
     />
   );
-  const cart = <CartLines onScan={finder.scan} />;
+  const cart = (
+    <>
+      <SaleExtras />
+      <CartLines onScan={finder.scan} />
+    </>
+  );
   const checkout = (
     <Checkout
       onSold={() => {

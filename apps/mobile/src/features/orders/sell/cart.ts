@@ -1,20 +1,29 @@
 import { quantityIn, withQuantity, type Cart, type OrderLine } from '@retail-merchant/core/orders';
 import type { ListedVariant } from '@retail-merchant/core/stock';
 import { create } from 'zustand';
-import { callServer, useSession } from '@/data';
+import { callServer, queryClient, useSession } from '@/data';
+import type { Sale } from '../usePricing';
 
 /** Outside React, so that a tap redraws one tile and the total, not the whole grid. */
 export const useCart = create<Cart>(() => []);
 
+export const useExtras = create<Omit<Sale, 'cart'>>(() => ({}));
+const clearExtras = () => useExtras.setState({}, true);
+
 const change = (edit: (cart: Cart) => Cart) => useCart.setState(edit, true);
 
-export const clearCart = () => change(() => []);
+export function clearCart() {
+  change(() => []);
+  clearExtras();
+}
+
 export const setQuantity = (variant: ListedVariant, qty: number) => change((cart) => withQuantity(cart, variant, qty));
 export const addToCart = (variant: ListedVariant, units = 1) =>
   change((cart) => withQuantity(cart, variant, quantityIn(cart, variant.id) + units));
 
 /** Takes out what was sold and no more: the next customer's first item may be in already. */
 export function removeSold(sold: readonly OrderLine[]) {
+  clearExtras();
   const soldOf = (variantId: string) => sold.find((line) => line.variantId === variantId)?.qty ?? 0;
   change((cart) =>
     cart.map(({ variant, qty }) => ({ variant, qty: qty - soldOf(variant.id) })).filter(({ qty }) => qty > 0),
@@ -22,6 +31,9 @@ export function removeSold(sold: readonly OrderLine[]) {
 }
 
 export async function refreshPrices() {
+  await queryClient.invalidateQueries();
+  const code = useExtras.getState().entered?.code;
+  if (code) useExtras.setState({ entered: (await callServer('promotions.forTill', { code })).items[0] });
   const { items } = await callServer('variants.get', { ids: useCart.getState().map(({ variant }) => variant.id) });
   change((cart) =>
     cart.map(({ variant, qty }) => ({ variant: items.find(({ id }) => id === variant.id) ?? variant, qty })),

@@ -1,0 +1,2 @@
+export { ContactRows } from './ContactRows';
+export { CustomerPicker } from './CustomerPicker';

@@ -1,0 +1,70 @@
+import {
+  DELIVERY_STATUS_NAMES,
+  stepsBetween,
+  type Delivery,
+  type DeliveryStatus,
+} from '@retail-merchant/core/deliveries';
+import { useState } from 'react';
+import { z } from 'zod';
+import { useCommand, useFormat } from '@/data';
+import { Button, Choices, FormText, Halves, Notice, Sheet, Suggestions, toastFailure, useSavingForm } from '@/ui';
+import { describeSettlement, SETTLEMENTS, settlementInput, type Settlement } from '../payments';
+
+/** The next step as one large button, with Delivered always one tap away. */
+export function Steps({ delivery: { id, status, collectCents } }: { delivery: Delivery }) {
+  const { money } = useFormat();
+  const advance = useCommand('deliveries.advance');
+  const [settlement, setSettlement] = useState<Settlement>('cash');
+  const [isFailing, setFailing] = useState(false);
+  const [next] = stepsBetween(status, 'delivered') ?? [];
+  if (!next) return null;
+
+  const moveTo = (to: DeliveryStatus) =>
+    advance.run({ id, status: to, ...settlementInput(settlement) }).catch(toastFailure);
+  const delivered = collectCents > 0 ? `Delivered ${describeSettlement(settlement, money(collectCents))}` : 'Delivered';
+  const failed = <Button kind="quietDanger" label="Failed" onPress={() => setFailing(true)} />;
+  return (
+    <>
+      {collectCents > 0 && (
+        <Choices unlabelled label="Paid by" choices={SETTLEMENTS} value={settlement} onChange={setSettlement} />
+      )}
+      <Button
+        label={next === 'delivered' ? delivered : DELIVERY_STATUS_NAMES[next]}
+        busy={advance.isRunning}
+        onPress={() => moveTo(next)}
+      />
+      {next === 'delivered' ? (
+        failed
+      ) : (
+        <Halves>
+          {failed}
+          <Button kind="secondary" label={delivered} disabled={advance.isRunning} onPress={() => moveTo('delivered')} />
+        </Halves>
+      )}
+      {isFailing && <FailureSheet id={id} onClose={() => setFailing(false)} />}
+    </>
+  );
+}
+
+function FailureSheet({ id, onClose }: { id: string; onClose(): void }) {
+  const advance = useCommand('deliveries.advance');
+  const { form, control, submit, isSaving, failure } = useSavingForm({
+    schema: z.object({ note: z.string().trim().min(1, 'Say why it could not be delivered.') }),
+    initial: { note: '' },
+    save: ({ note }) => advance.run({ id, status: 'failed', note }).then(onClose),
+  });
+  return (
+    <Sheet
+      title="What went wrong?"
+      onClose={onClose}
+      footer={<Button kind="danger" label="Mark as failed" busy={isSaving} onPress={submit} />}
+    >
+      <FormText control={control} name="note" label="Note" />
+      <Suggestions
+        of={['Nobody home', 'Wrong address', 'Refused']}
+        onPick={(note) => form.setValue('note', note, { shouldValidate: true })}
+      />
+      <Notice>{failure}</Notice>
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { OrderDeliveries } from './OrderDeliveries';
