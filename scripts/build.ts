@@ -34,7 +34,7 @@ async function bundleServer() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    // The package depends only on the native modules, which cannot be bundled.
+    // The package's own dependencies are those that cannot be bundled: native modules, and two large client libraries.
     external: [...Object.keys(manifest.dependencies), 'pg-native'],
     banner: {
       js: "#!/usr/bin/env node\nimport { createRequire as makeRequire } from 'node:module';\nconst require = makeRequire(import.meta.url);",

@@ -86,6 +86,26 @@ const STORE_CALLS = {
   'returns.list': ['OMC'],
   'returns.forOrder': ['OMC', (has) => ({ orderId: has.sale })],
   'returns.trends': ['OMC', { from: '2027-01-01', to: '2027-01-31' }],
+  'customers.setConsent': ['OMC', (has) => ({ id: has.customer, acceptsOffers: true })],
+  'orders.create': ['OMC', (has) => ({ customerId: has.customer, lines: [{ variantId: has.variant, qty: 1 }] })],
+  'chat.conversations': ['OMC'],
+  'chat.unread': ['OMC'],
+  'chat.get': ['OMC', (has) => ({ id: has.conversation })],
+  'chat.messages': ['OMC', (has) => ({ conversationId: has.conversation })],
+  'chat.forOrder': ['OMC', (has) => ({ orderId: has.pending })],
+  'chat.open': ['OMC', (has) => ({ customerId: has.customer })],
+  'chat.send': ['OMC', (has) => ({ conversationId: has.conversation, body: 'Hi' })],
+  'chat.markRead': ['OMC', (has) => ({ id: has.conversation })],
+  'chat.savedReplies': ['OMC'],
+  'chat.saveReply': ['OMC', { body: 'Hi' }],
+  'chat.deleteReply': ['OMC', async (has) => ({ id: await has.newReply() })],
+  'chat.draftOrder': ['OMC', (has) => ({ text: 'a mug', customerId: has.customer })],
+  'offers.audience': ['OM'],
+  'offers.send': ['OM', (has) => ({ attachment: { kind: 'promotion', refId: has.promotion } })],
+  'sms.settings': ['O'],
+  'sms.connect': ['O', { accountSid: `AC${'0'.repeat(32)}`, authToken: 'token', from: '+13125550100' }],
+  'sms.disconnect': ['O'],
+  'sms.test': ['O', { to: '+13125550100' }],
   'notifications.list': ['OMC'],
   'notifications.unread': ['OMC'],
   'notifications.markRead': ['OMC', (has) => ({ throughId: has.notification })],
@@ -97,6 +117,9 @@ const STORE_CALLS = {
 const SHOPPER = { name: 'Ana', phone: '+13125550142' };
 const CHANNEL_CALLS = {
   'shopper.order': () => ({ customer: SHOPPER, lines: [{ sku: 'MUG', qty: 1 }] }),
+  'shopper.message': () => ({ customer: SHOPPER, body: 'Hi' }),
+  'shopper.consent': () => ({ customer: SHOPPER, acceptsOffers: true }),
+  'shopper.updates': () => ({}),
   'shopper.catalog': () => ({}),
   'shopper.photo': (has) => ({ id: has.photo }),
   'shopper.return': (has) => ({ orderId: has.sale, customer: SHOPPER, lines: [{ sku: 'MUG', qty: 1 }], reason: 'No' }),
@@ -113,6 +136,7 @@ const PERSONAL_CALLS = [
   'account.delete',
   'stores.create',
   'stores.mine',
+  'notifications.registerPhone',
   'invitations.accept',
 ];
 const PUBLIC_CALLS = [
@@ -162,6 +186,8 @@ async function furnishedStore() {
   const has = {
     role,
     notification,
+    conversation: await idOf('chat.open', { customerId: pending.customerId }),
+    newReply: () => idOf('chat.saveReply', { body: 'Hi' }),
     variant: mug.id,
     product: mug.productId,
     pending: pending.id,
@@ -201,7 +227,7 @@ test('every call in the contract is in these tables', () => {
 test.each(Object.entries(STORE_CALLS))('%s', async (name, [allowed, input = {}]) => {
   const { shop, has, removed, members } = await furnishedStore();
   const takesIds = typeof input === 'function' && input.length > 0;
-  const status = (caller) => statusOf(caller, name, typeof input === 'function' ? input(has) : input);
+  const status = async (caller) => statusOf(caller, name, typeof input === 'function' ? await input(has) : input);
   const storeId = shop.store.id;
 
   const got = {

@@ -11,6 +11,7 @@ import { TopicBus } from './platform/live/topic-bus';
 import { createMailer } from './platform/mail';
 import { Pipeline } from './platform/pipeline/pipeline';
 import { createRateLimits } from './platform/rate-limits';
+import { loadSealer } from './platform/sealing';
 import { loadSecret } from './platform/secrets';
 import { localUrl, StartError, type Settings } from './platform/settings';
 
@@ -39,13 +40,19 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       settings,
       log,
       files: folderFileStore(path.join(settings.DATA_DIR, 'files')),
+      sealer: await loadSealer(settings),
       mailer: createMailer(settings),
       publicUrl: () => settings.PUBLIC_URL ?? url,
       rateLimits: createRateLimits(settings.RATE_LIMITS === 'on'),
       sessionSecret: await loadSecret(database, 'session'),
     },
   });
-  const http = await createHttpServer(pipeline, { gate, topics, reading: () => pipeline.reading() }, options.webFolder);
+  const http = await createHttpServer(
+    pipeline,
+    features,
+    { gate, topics, reading: () => pipeline.reading() },
+    options.webFolder,
+  );
 
   async function stop() {
     await http.close();

@@ -20,9 +20,9 @@ export interface LiveListener {
   onRefused(): void;
 }
 
-/** Keeps one store's socket open, reconnecting with backoff, until the returned function is called. */
+/** Keeps a store's or a conversation's socket open, reconnecting with backoff, until the returned function is called. */
 export function connectLive(
-  { serverUrl, ...hello }: LiveHello & { serverUrl: string },
+  { serverUrl, path = LIVE_PATH, ...hello }: LiveHello & { serverUrl: string; path?: string },
   listener: LiveListener,
   Socket: typeof WebSocket = WebSocket,
 ): () => void {
@@ -50,7 +50,7 @@ export function connectLive(
 
   function connect() {
     let confirmed = false;
-    socket = new Socket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH);
+    socket = new Socket(serverUrl.replace(/^http/, 'ws') + path);
     // A link that has died quietly never closes, so silence counts as closing.
     after(SILENCE_LIMIT_MS, reconnect);
     socket.onerror = () => undefined;

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountCalls } from './accounts/index';
 import { catalogCalls } from './catalog/index';
+import { chatCalls } from './chat/index';
 import { customerCalls } from './customers/index';
 import { deliveryCalls } from './deliveries/index';
 import { importCalls } from './imports/index';
@@ -30,6 +31,7 @@ export const contract = {
   ...refundCalls,
   ...deliveryCalls,
   ...returnCalls,
+  ...chatCalls,
   ...notificationCalls,
   ...reportCalls,
   ...shopperCalls,

@@ -2,6 +2,7 @@ import type { JSONWebKeySet } from 'jose';
 import type { Feature, Gate, Settings } from '../platform/index';
 import { accounts, admitUser, readToken } from './accounts/index';
 import { catalog } from './catalog/index';
+import { chat, type TwilioOptions } from './chat/index';
 import { customers } from './customers/index';
 import { deliveries } from './deliveries/index';
 import { imports } from './imports/index';
@@ -20,6 +21,8 @@ import { admitChannel, admitMember, loadStore, stores } from './stores/index';
 export interface OutsideServices {
   appleKeys?: JSONWebKeySet;
   refundProvider?: RefundProvider;
+  twilio?: TwilioOptions;
+  pushTimeoutMs?: number;
 }
 
 /** A feature imports only those before it, and an event reaches its listeners in this order. */
@@ -37,7 +40,8 @@ export function createFeatures(settings: Settings, outside: OutsideServices): Fe
     refunds(outside.refundProvider),
     deliveries,
     returns,
-    notifications,
+    chat(outside.twilio),
+    notifications(outside.pushTimeoutMs),
     reports,
     shopper,
   ];

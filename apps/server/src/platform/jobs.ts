@@ -14,15 +14,18 @@ const FIRST_RETRY_MS = 5000;
 const MAX_ATTEMPTS = 12;
 const LOCK = 'jobs';
 
-/** Written already claimed, so the process that commits it can start it without another transaction. */
-export async function insertJob({ db, now }: Reading, storeId: string | null, kind: string, payload: unknown) {
+/** Unless it is delayed, it is written already claimed, so the process that commits it starts it with no more ado. */
+export async function insertJob(
+  { db, now }: Reading,
+  job: Pick<JobRow, 'storeId' | 'kind'> & { payload: unknown },
+  delayMs?: number,
+) {
   const row: JobRow = {
+    ...job,
     id: newId(),
-    storeId,
-    kind,
-    payload: JSON.stringify(payload),
-    attempts: 1,
-    runAt: addMilliseconds(now, LEASE_MS),
+    payload: JSON.stringify(job.payload),
+    attempts: delayMs === undefined ? 1 : 0,
+    runAt: addMilliseconds(now, delayMs ?? LEASE_MS),
     lastError: null,
   };
   await db.insertInto('jobs').values(row).execute();

@@ -2,3 +2,4 @@ export * from './live';
 export * from './server';
 export * from './shop';
 export * from './mail';
+export * from './outside';

@@ -4,10 +4,10 @@ import { expect, onTestFinished } from 'vitest';
 import { WebSocket as NodeWebSocket } from 'ws';
 
 /** Opens the app's own live connection, and records what it hears. Resolves once it is confirmed or refused. */
-export async function overhear({ serverUrl, token = '', storeId = '' }: Connection) {
+export async function overhear({ serverUrl, token = '', storeId = '' }: Connection, path?: string) {
   const heard = { topics: new Set<Topic>(), messages: 0, connections: 0, refused: false };
   const hangUp = connectLive(
-    { serverUrl, token, storeId },
+    { serverUrl, token, storeId, path },
     {
       onConnected: () => void (heard.connections += 1),
       onDisconnected: () => undefined,

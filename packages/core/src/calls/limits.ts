@@ -14,6 +14,8 @@ export const LIMITS = {
   fileBytes: 20 * MEGABYTE,
   fileRows: 50_000,
   importRows: 2_000,
+  messageCharacters: 4_000,
+  draftLines: 100,
   periodDays: 1_100,
   pageRows: 200,
   bodyBytes: MEGABYTE,

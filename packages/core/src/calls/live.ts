@@ -16,6 +16,9 @@ export const TOPIC_ACCESS = {
   /** Announced to one person, about the deliveries that are assigned to them. */
   tasks: 'member',
   returns: [...ORDER_READERS, 'reports'],
+  chat: 'chat',
+  /** Announced on one conversation's own socket. */
+  thread: 'chat',
   notifications: ANY_FLAG,
 } as const satisfies Record<string, Access>;
 

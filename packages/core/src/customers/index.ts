@@ -9,6 +9,9 @@ export const customer = z.object({
   phone: z.string().nullable(),
   email: z.string().nullable(),
   loyaltyPoints: z.int(),
+  acceptsOffers: z.boolean(),
+  /** They have replied STOP. Only their own START undoes it. */
+  textsStopped: z.boolean(),
 });
 export type Customer = z.infer<typeof customer>;
 
@@ -41,6 +44,13 @@ export const customerCalls = {
   }),
   'customers.get': query({ ...customerQuery, input: z.object({ id }), output: customer }),
   'customers.points': query({ ...customerQuery, input: pageInput.extend({ id }), output: page(pointEntry) }),
+  'customers.setConsent': command({
+    scope: 'store',
+    permission: ['orders', 'chat', 'promotions'],
+    queueable: false,
+    input: z.object({ id, acceptsOffers: z.boolean() }),
+    output: customer,
+  }),
   /** Adds a customer, or with an id, replaces one's details. */
   'customers.save': command({
     scope: 'store',

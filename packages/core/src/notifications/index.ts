@@ -41,6 +41,15 @@ export const notificationCalls = {
     input: nothing,
     output: z.object({ count: z.int(), newest: notification.nullable() }),
   }),
+  /** Has alerts pushed to this session's phone while the app is closed. */
+  'notifications.registerPhone': command({
+    scope: 'user',
+    queueable: false,
+    input: z.object({
+      token: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,100}\]$/, 'That is not an Expo push token.'),
+    }),
+    output: nothing,
+  }),
   'notifications.preferences': query({ ...notificationQuery, input: nothing, output: preferences }),
   'notifications.setPreferences': command({
     scope: 'store',

@@ -107,6 +107,17 @@ export const orderCalls = {
       correctCount: z.boolean().default(false),
     }),
   }),
+  /** An order that staff take by phone or from a message. It is pending and unpaid, like a shopper's. */
+  'orders.create': command({
+    ...orderCommand,
+    queueable: false,
+    input: z.object({
+      customerId: id,
+      lines: orderLines(z.object({ variantId: id, qty: lineQuantity })),
+      promotionCode,
+      address: optionalText('The address', 500).nullish(),
+    }),
+  }),
   'orders.recordPayment': command({
     ...orderCommand,
     input: z.object({ id, tender, amountCents: amount('The amount').min(1, 'Enter an amount above 0.').optional() }),

@@ -93,3 +93,10 @@ function requireUsable(promotion: Terms, coversAnything: boolean, at: string, ha
     );
   }
 }
+
+export function describeReward(
+  { type, value, pointsPerUnit }: Pick<Terms, 'type' | 'value'> & { pointsPerUnit?: number | null | undefined },
+  money: (cents: number) => string,
+) {
+  return type === 'loyalty' ? `${pointsPerUnit}× points` : `${type === 'fixed' ? money(value) : `${value}%`} off`;
+}

@@ -39,7 +39,7 @@ export const reportCalls = {
   'home.summary': query({
     scope: 'store',
     permission: ANY_FLAG,
-    topics: ['orders', 'stock', 'catalog', 'returns'],
+    topics: ['orders', 'stock', 'catalog', 'returns', 'chat'],
     input: nothing,
     output: homeSummary,
   }),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { command, file, id, LIMITS, optionalText, page, pageInput, query, text } from '../calls/index';
-import { customerDetails } from '../customers/index';
+import { message, messageBody } from '../chat/index';
+import { customer, customerDetails } from '../customers/index';
 import { lineQuantity, order, orderLines, promotionCode } from '../orders/index';
 import { photoRequest } from '../photos/index';
 import { orderReturn, returnPhotoIds, returnReason } from '../returns/index';
@@ -25,6 +26,10 @@ const shopperProduct = z.object({
   ),
 });
 
+const updateCursor = z
+  .string()
+  .regex(/^\d{0,15}$/, 'That is not the cursor of an update.')
+  .nullish();
 const download = { scope: 'channel', method: 'GET', topics: [], output: file } as const;
 
 export const shopperCalls = {
@@ -67,6 +72,37 @@ export const shopperCalls = {
     upload: { maxBytes: LIMITS.photoBytes },
     input: z.object({ storeId: id, file }),
     output: z.object({ id: z.string() }),
+  }),
+  'shopper.message': command({
+    scope: 'channel',
+    queueable: false,
+    input: z.object({ storeId: id, customer: customerDetails, body: messageBody }),
+    output: message,
+  }),
+  'shopper.consent': command({
+    scope: 'channel',
+    queueable: false,
+    input: z.object({ storeId: id, customer: customerDetails, acceptsOffers: z.boolean() }),
+    output: z.object({ acceptsOffers: z.boolean() }),
+  }),
+  /** All that the store has told its customers, oldest first. `after` and `cursor` mean the same. */
+  'shopper.updates': query({
+    scope: 'channel',
+    method: 'GET',
+    topics: [],
+    input: pageInput.extend({ storeId: id, after: updateCursor, cursor: updateCursor }),
+    output: page(
+      z.object({
+        cursor: z.string(),
+        customer: customer.pick({ id: true, phone: true, email: true }),
+        kind: message.shape.kind,
+        orderId: z.string().optional(),
+        text: z.string(),
+        qrUrl: z.string().optional(),
+        /** `channel` means that nothing else carries it. */
+        carrier: message.shape.carrier,
+      }),
+    ),
   }),
   'shopper.returnCode': query({ ...download, input: z.object({ storeId: id, id }) }),
   'shopper.returnPhoto': query({ ...download, input: photoRequest.extend({ storeId: id }) }),

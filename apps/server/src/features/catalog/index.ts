@@ -5,7 +5,7 @@ import { getProduct, listCategories, listProducts, lookUpVariants } from './quer
 import { updateProduct } from './update';
 
 export { insertProducts } from './create';
-export { findProducts } from './queries';
+export { findProducts, loadProduct } from './queries';
 export { describeTakenSku } from './rules';
 
 export const catalog: Feature = [

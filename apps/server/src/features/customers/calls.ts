@@ -1,7 +1,16 @@
 import { conflict } from '@retail-merchant/core';
 import { searchWords } from '@retail-merchant/core/text';
 import { containsText, handle, paginate } from '../../platform/index';
-import { customersOf, findByPhone, loadCustomer, newCustomer, normalizePhone, writeCustomer } from './directory';
+import {
+  changeCustomer,
+  presentCustomer,
+  customersOf,
+  findByPhone,
+  loadCustomer,
+  newCustomer,
+  normalizePhone,
+  writeCustomer,
+} from './directory';
 
 const PHONE_LIKE = /^[\d\s()+.-]*\d{3}[\d\s()+.-]*$/;
 
@@ -9,10 +18,10 @@ export const listCustomers = handle('customers.list', async ({ db, store }, { se
   // A number is kept in E.164, but typed with its spaces and its leading zero.
   const words =
     search && PHONE_LIKE.test(search) ? [search.replace(/\D/g, '').replace(/^0+/, '')] : searchWords(search ?? '');
-  let matching = customersOf(db, store.id).select('sortName');
+  let matching = customersOf(db, store.id);
   for (const word of words) matching = matching.where(containsText('c.searchText', word));
   const page = await paginate(matching, input, { by: { 'c.sortName': 'text', 'c.id': 'text' } });
-  return { ...page, items: page.items.map(({ sortName, ...customer }) => customer) };
+  return { ...page, items: page.items.map(presentCustomer) };
 });
 
 export const getCustomer = handle('customers.get', (context, { id }) => loadCustomer(context, id));
@@ -27,6 +36,16 @@ export const saveCustomer = handle('customers.save', {
       const message = `${holder.name} has this number already.`;
       throw conflict('PHONE_TAKEN', message, { fields: { phone: message } });
     }
-    return writeCustomer(tx, { ...customer, name, phone, email: email ?? null });
+    return writeCustomer(tx, {
+      ...customer,
+      name,
+      phone,
+      email: email ?? null,
+      textsStopped: customer.textsStopped && phone === customer.phone,
+    });
   },
 });
+
+export const setConsent = handle('customers.setConsent', (tx, { id, acceptsOffers }) =>
+  changeCustomer(tx, id, { acceptsOffers }),
+);

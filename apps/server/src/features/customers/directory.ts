@@ -2,20 +2,40 @@ import { invalid, notFound } from '@retail-merchant/core';
 import type { Customer, CustomerDetails } from '@retail-merchant/core/customers';
 import { foldLoosely, sortKey } from '@retail-merchant/core/text';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
-import { newId, prepared, upsertRows, type Db, type StoreReading, type StoreWriting } from '../../platform/index';
+import { flag, newId, prepared, upsertRows, type Db, type StoreReading, type StoreWriting } from '../../platform/index';
+import type { CustomerRow } from './tables';
 
 export const customersOf = (db: Db, storeId: string) =>
-  db
-    .selectFrom('customers as c')
-    .select(['id', 'storeId', 'name', 'phone', 'email', 'loyaltyPoints'])
-    .where('storeId', '=', storeId);
+  db.selectFrom('customers as c').selectAll().where('storeId', '=', storeId);
+
+export function presentCustomer({
+  id,
+  storeId,
+  name,
+  phone,
+  email,
+  loyaltyPoints,
+  acceptsOffers,
+  textsStopped,
+}: CustomerRow): Customer {
+  return {
+    id,
+    storeId,
+    name,
+    phone,
+    email,
+    loyaltyPoints,
+    acceptsOffers: acceptsOffers === 1,
+    textsStopped: textsStopped === 1,
+  };
+}
 
 const byPhone = prepared((db, { storeId, phone }: { storeId: string; phone: string }) =>
   customersOf(db, storeId).where('phone', '=', phone),
 );
 
 export async function findByPhone({ db, store }: StoreReading, phone: string | null): Promise<Customer | undefined> {
-  return phone ? (await byPhone(db, { storeId: store.id, phone }))[0] : undefined;
+  return phone ? (await byPhone(db, { storeId: store.id, phone })).map(presentCustomer)[0] : undefined;
 }
 
 /** E.164 where the number can be read in the store's country, and otherwise as it was typed. */
@@ -27,9 +47,11 @@ export function normalizePhone({ store: { country } }: StoreReading, typed: stri
 }
 
 export async function loadCustomer({ db, store }: StoreReading, id: string): Promise<Customer> {
-  return customersOf(db, store.id)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('customer'));
+  return presentCustomer(
+    await customersOf(db, store.id)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(() => notFound('customer')),
+  );
 }
 
 export const newCustomer = ({ store }: StoreReading, name: string): Customer => ({
@@ -39,22 +61,34 @@ export const newCustomer = ({ store }: StoreReading, name: string): Customer => 
   phone: null,
   email: null,
   loyaltyPoints: 0,
+  acceptsOffers: false,
+  textsStopped: false,
 });
 
 export async function writeCustomer(tx: StoreWriting, customer: Customer): Promise<Customer> {
   const { name, phone, email } = customer;
   const row = {
     ...customer,
+    acceptsOffers: flag(customer.acceptsOffers),
+    textsStopped: flag(customer.textsStopped),
     sortName: sortKey(name),
     searchText: foldLoosely([name, phone, email].join(' ')),
     createdAt: tx.now,
   };
   await upsertRows(tx.db, 'customers', [row], {
     key: ['storeId', 'id'],
-    replace: ['name', 'phone', 'email', 'sortName', 'searchText'],
+    replace: ['name', 'phone', 'email', 'acceptsOffers', 'textsStopped', 'sortName', 'searchText'],
   });
   tx.announce('customers');
   return customer;
+}
+
+export async function changeCustomer(
+  tx: StoreWriting,
+  id: string,
+  changes: Partial<Pick<Customer, 'acceptsOffers' | 'textsStopped'>>,
+) {
+  return writeCustomer(tx, { ...(await loadCustomer(tx, id)), ...changes });
 }
 
 /** Found by phone, or else by email. A known customer gains a missing contact, and nothing is overwritten. */
@@ -64,7 +98,9 @@ export async function findOrCreateCustomer(tx: StoreWriting, details: CustomerDe
 
   let known = await findByPhone(tx, phone);
   if (!known && email)
-    known = await customersOf(tx.db, tx.store.id).where('email', '=', email).limit(1).executeTakeFirst();
+    [known] = (await customersOf(tx.db, tx.store.id).where('email', '=', email).limit(1).execute()).map(
+      presentCustomer,
+    );
   const customer = known ?? newCustomer(tx, details.name);
   const contacts = { phone: customer.phone ?? phone, email: customer.email ?? email };
   if (contacts.phone === customer.phone && contacts.email === customer.email) return customer;

@@ -1,8 +1,8 @@
 import type { Feature } from '../../platform/index';
-import { getCustomer, listCustomers, saveCustomer } from './calls';
+import { getCustomer, listCustomers, saveCustomer, setConsent } from './calls';
 import { listPoints } from './points';
 
-export { findOrCreateCustomer, loadCustomer, normalizePhone } from './directory';
+export { changeCustomer, findOrCreateCustomer, loadCustomer, normalizePhone } from './directory';
 export { addPoints } from './points';
 
-export const customers: Feature = [listCustomers, getCustomer, saveCustomer, listPoints];
+export const customers: Feature = [listCustomers, getCustomer, saveCustomer, setConsent, listPoints];

@@ -1,6 +1,9 @@
 import type { Customer } from '@retail-merchant/core/customers';
+import type { Flag } from '../../platform/index';
 
-export interface CustomerRow extends Customer {
+export interface CustomerRow extends Omit<Customer, 'acceptsOffers' | 'textsStopped'> {
+  acceptsOffers: Flag;
+  textsStopped: Flag;
   sortName: string;
   /** The name, phone and email, folded. */
   searchText: string;

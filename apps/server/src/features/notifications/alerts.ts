@@ -3,11 +3,16 @@ import { countOf, formatCount } from '@retail-merchant/core/text';
 import { insertRows, listen, newId, type StoreWriting } from '../../platform/index';
 import { loadOrder } from '../orders/index';
 import { loadVariants, nameOf } from '../stock/index';
+import { pushLater } from './push';
 import type { NotificationRow } from './tables';
 
 async function notify(tx: StoreWriting, alerts: Pick<NotificationRow, 'kind' | 'refId' | 'title' | 'body'>[]) {
   const rows = alerts.map((alert) => ({ storeId: tx.store.id, id: newId(), ...alert, createdAt: tx.now }));
   await insertRows(tx.db, 'notifications', rows);
+  await pushLater(
+    tx,
+    rows.map(({ id }) => id),
+  );
   tx.announce('notifications');
 }
 
@@ -24,7 +29,7 @@ export const alertLowStock = listen('stock.low', async (tx, levels) =>
 );
 
 export const alertNewOrder = listen('order.placed', async (tx, order) => {
-  if (order.channel !== 'online') return;
+  if (tx.member) return;
   const items = countOf(
     sumOf(order.lines, (line) => line.qty),
     'item',
@@ -39,3 +44,7 @@ export const alertNewReturn = listen('return.moved', async (tx, { id, orderId, s
   const { number } = await loadOrder(tx, orderId);
   await notify(tx, [{ kind: 'new_return', refId: id, title: `Return for order #${number}`, body: reason }]);
 });
+
+export const alertMessage = listen('message.received', (tx, { conversationId, customerName, body }) =>
+  notify(tx, [{ kind: 'chat', refId: conversationId, title: customerName, body: [...body].slice(0, 200).join('') }]),
+);

@@ -15,5 +15,13 @@ declare module '../../platform/database/tables' {
   interface Tables {
     notifications: NotificationRow;
     inboxes: InboxRow;
+    pushTokens: { token: string; sessionId: string };
+  }
+}
+
+declare module '../../platform/pipeline/context' {
+  interface Jobs {
+    'push.send': { notificationIds: string[] };
+    'push.checkReceipts': { tokensByTicket: Record<string, string> };
   }
 }

@@ -22,6 +22,16 @@ export const recordSale = handle('orders.recordSale', {
   },
 });
 
+export const createOrder = handle('orders.create', {
+  recall: recallOrder,
+  async run(tx, request) {
+    const [lines, customer] = [await loadVariants(tx, request.lines), await loadCustomer(tx, request.customerId)];
+    return presentOrder(
+      await placeOrder(tx, { ...request, channel: 'online', status: 'pending', lines, customer, payments: null }),
+    );
+  },
+});
+
 export const recordPayment = handle('orders.recordPayment', {
   recall: recallOrder,
   run: async (tx, { id, tender, amountCents }) =>

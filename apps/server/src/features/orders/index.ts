@@ -1,5 +1,5 @@
 import type { Feature } from '../../platform/index';
-import { cancel, complete, recordPayment, recordSale } from './commands';
+import { cancel, complete, createOrder, recordPayment, recordSale } from './commands';
 import { getOrder, listOrders, ordersOfCustomer } from './queries';
 
 export { addRefunded, completeOrder, payOrder, takeBack } from './lifecycle';
@@ -8,4 +8,13 @@ export { linesOf } from './queries';
 export { loadOrder, ordersOf, presentOrder, recallOrder } from './records';
 export type { OrderRecord } from './tables';
 
-export const orders: Feature = [recordSale, recordPayment, complete, cancel, getOrder, listOrders, ordersOfCustomer];
+export const orders: Feature = [
+  recordSale,
+  createOrder,
+  recordPayment,
+  complete,
+  cancel,
+  getOrder,
+  listOrders,
+  ordersOfCustomer,
+];

@@ -119,7 +119,7 @@ describe('racing for stock', () => {
 });
 
 describe('a pending order', () => {
-  test('canceled twice restocks once', async () => {
+  test('canceled twice restocks once, and the customer hears once', async () => {
     const shop = await openShop(server);
     const item = await shop.addItem('ITEM', { stock: 14 });
     const { id } = await shop.shopperOrders([[item, 6]]);
@@ -136,6 +136,8 @@ describe('a pending order', () => {
       { id, cancelReason: 'Out of area' },
     ]);
     expect((await refusalOf(shop.call('orders.complete', { id }))).status).toBe(409);
+    const { items } = await shop.channel.call('shopper.updates', { storeId: shop.store.id });
+    expect(items.filter(({ text }) => text.includes('canceled'))).toHaveLength(1);
   });
 
   test('completes without moving stock, takes its balance, and can then not be canceled', async () => {

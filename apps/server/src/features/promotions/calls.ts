@@ -1,6 +1,6 @@
 import { conflict, notFound } from '@retail-merchant/core';
 import { formatMoney } from '@retail-merchant/core/money';
-import type { Promotion, PromotionDraft } from '@retail-merchant/core/promotions';
+import { describeReward, type Promotion, type PromotionDraft } from '@retail-merchant/core/promotions';
 import { fold } from '@retail-merchant/core/text';
 import {
   flag,
@@ -19,11 +19,6 @@ import type { PromotionRow } from './tables';
 const productsAmong = ({ db, store }: StoreReading, ids: string[]) =>
   db.selectFrom('products').select(['id', 'name']).where('storeId', '=', store.id).where('id', 'in', ids).execute();
 
-function offerOf({ type, value, pointsPerUnit }: PromotionDraft, currency: string): string {
-  if (type === 'loyalty') return `${pointsPerUnit}× points`;
-  return `${type === 'fixed' ? formatMoney(value, currency, 'en') : `${value}%`} off`;
-}
-
 async function checkedColumns(tx: StoreWriting, draft: PromotionDraft, ownId?: string) {
   const { type, scope, startsAt, endsAt } = draft;
   const codeKey = draft.code ? fold(draft.code) : null;
@@ -34,7 +29,7 @@ async function checkedColumns(tx: StoreWriting, draft: PromotionDraft, ownId?: s
   }
   const targetIds = scope === 'all' ? [] : [...new Set(draft.targetIds)];
   if (scope === 'products' && (await productsAmong(tx, targetIds)).length < targetIds.length) throw notFound('product');
-  const offer = offerOf(draft, tx.store.currency);
+  const offer = describeReward(draft, (cents) => formatMoney(cents, tx.store.currency, 'en'));
   const name = draft.name || offer;
   await logActivity(tx, {
     kind: 'price',

@@ -3,9 +3,11 @@ import { OPEN_RETURN_STATUSES } from '@retail-merchant/core/returns';
 import { localDate } from '@retail-merchant/core/time';
 import type { Expression, SqlBool } from 'kysely';
 import { handle } from '../../platform/index';
+import { countUnreadChats } from '../chat/index';
 import { isLowStock, needsRecount } from '../stock/index';
 
-export const homeSummary = handle('home.summary', async ({ db, store, member, now }) => {
+export const homeSummary = handle('home.summary', async (context) => {
+  const { db, store, member, now } = context;
   const ifAllowed = async <Figure>(access: Access, load: () => Promise<Figure>) =>
     can(member, access) ? load() : null;
 
@@ -37,8 +39,7 @@ export const homeSummary = handle('home.summary', async ({ db, store, member, no
       const open = db.selectFrom('returns').where('storeId', '=', store.id).where('status', 'in', OPEN_RETURN_STATUSES);
       return (await open.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
     }),
-    // A store cannot have conversations yet.
-    unreadChats: can(member, 'chat') ? 0 : null,
+    unreadChats: await ifAllowed('chat', () => countUnreadChats(context)),
     hasProducts: (await onSale.limit(1).execute()).length > 0,
   };
 });

@@ -10,7 +10,6 @@ import {
   localDate,
   type Period,
 } from '@retail-merchant/core/time';
-import { sql, type SqlBool } from 'kysely';
 import { handle, type StoreReading } from '../../platform/index';
 import { loadPromotion } from '../promotions/index';
 
@@ -26,18 +25,23 @@ function spanOf({ store, now }: StoreReading, { startsAt, endsAt }: Promotion): 
 
 /** All completed sales of the items that it covers, with the promotion or without. */
 async function coveredSales({ db, store }: StoreReading, { scope, targetIds }: Promotion, period: Period) {
-  const during = sql<SqlBool>`"storeId" = ${store.id} and date between ${period.from} and ${period.to}`;
   const covered =
     scope === 'products'
       ? await db
           .selectFrom('dailyVariantSales')
           .select(['units', 'revenueCents'])
-          .where(during)
+          .where('storeId', '=', store.id)
+          .where('date', 'in', datesOf(period))
           .where('productId', 'in', targetIds)
           .execute()
-      : (await db.selectFrom('dailyCategorySales').selectAll().where(during).execute()).filter(
-          ({ category }) => scope === 'all' || targetIds.some((target) => fold(target) === fold(category)),
-        );
+      : (
+          await db
+            .selectFrom('dailyCategorySales')
+            .selectAll()
+            .where('storeId', '=', store.id)
+            .where('date', 'in', datesOf(period))
+            .execute()
+        ).filter(({ category }) => scope === 'all' || targetIds.some((target) => fold(target) === fold(category)));
   return {
     ...period,
     units: sumOf(covered, (each) => each.units),

@@ -24,7 +24,7 @@ export const keepTotals = listen(
       productId: line.productId,
       variantId: line.variantId,
     }));
-    await upsertRows(db, 'dailyVariantSales', byDay, { key: ['storeId', 'productId', 'date', 'variantId'], add });
+    await upsertRows(db, 'dailyVariantSales', byDay, { key: ['storeId', 'date', 'productId', 'variantId'], add });
     const byCategory = [...groupBy(lines, (line) => line.category)].map(([category, sold]) => ({
       ...totalOf(sold),
       date,

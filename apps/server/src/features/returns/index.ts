@@ -5,7 +5,7 @@ import { trends } from './trends';
 
 export { requestReturn } from './lifecycle';
 export { qrCodeOf } from './queries';
-export { loadPresentedReturn, recallReturn } from './records';
+export { loadPresentedReturn, recallReturn, returnCodeUrl } from './records';
 
 export const returns: Feature = [
   createReturn,

@@ -18,20 +18,21 @@ export const listedReturns = (context: StoreReading) =>
     .leftJoin('customers as c', (join) => join.onRef('c.storeId', '=', 'o.storeId').onRef('c.id', '=', 'o.customerId'))
     .select(['o.number as orderNumber', 'c.name as customerName']);
 
+export const returnCodeUrl = (storeId: string, id: string) => `/shopper/returnCode?storeId=${storeId}&id=${id}`;
+
 /** Staff and a shopper's channel are each given the addresses that their own credentials open. */
 export function presentReturn(
   { member }: StoreReading,
   row: InferResult<ReturnType<typeof listedReturns>>[number],
 ): Return {
   const { storeId, lines, photoIds, createdOn, ...rest } = row;
-  const [photoUrl, qrUrl] = member
-    ? ['/api/returns/photo?id=', '/api/returns/code?id=']
-    : [`/shopper/returnPhoto?storeId=${storeId}&id=`, `/shopper/returnCode?storeId=${storeId}&id=`];
+  const photoUrl = member ? '/api/returns/photo?id=' : `/shopper/returnPhoto?storeId=${storeId}&id=`;
+  const qrUrl = member ? `/api/returns/code?id=${row.id}` : returnCodeUrl(storeId, row.id);
   return {
     ...rest,
     lines: fromJson(lines),
     photoUrls: fromJson(photoIds).map((id) => photoUrl + id),
-    qrUrl: qrUrl + row.id,
+    qrUrl,
   };
 }
 

@@ -1,5 +1,6 @@
 import { groupBy, sumOf } from '@retail-merchant/core/collections';
 import { fold } from '@retail-merchant/core/text';
+import { datesOf } from '@retail-merchant/core/time';
 import { fromJson, handle } from '../../platform/index';
 import { loadVariants } from '../stock/index';
 import { returnsOf } from './records';
@@ -37,8 +38,8 @@ export const trends = handle('returns.trends', async (context, { from, to }) => 
       'in',
       mostReturned.map(({ productId }) => productId),
     )
-    .where('date', '>=', from)
-    .where('date', '<=', to)
+    // Named one by one, so that each day is a seek and no day's other sales are read.
+    .where('date', 'in', datesOf({ from, to }))
     .groupBy('productId')
     .execute();
 

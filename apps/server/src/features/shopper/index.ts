@@ -6,6 +6,7 @@ import { findOrCreateCustomer } from '../customers/index';
 import { placeOrder, presentOrder, recallOrder } from '../orders/index';
 import { readPhoto } from '../photos/index';
 import { findVariants } from '../stock/index';
+import { shopperMessages } from './messages';
 import { shopperReturns } from './returns';
 
 const order = handle('shopper.order', {
@@ -54,6 +55,7 @@ function forShoppers({ id, storeId, name, description, category, photoIds, optio
 export const shopper: Feature = [
   order,
   ...shopperReturns,
+  ...shopperMessages,
   handle('shopper.catalog', async (context, input) => {
     const page = await findProducts(context, input);
     return { ...page, items: page.items.map(forShoppers), currency: context.store.currency };

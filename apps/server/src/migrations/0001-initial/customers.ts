@@ -10,6 +10,8 @@ export async function customerTables(schema: Schema) {
       phone: 'text?',
       email: 'text?',
       loyaltyPoints: 'integer',
+      acceptsOffers: 'integer',
+      textsStopped: 'integer',
       sortName: 'text',
       searchText: 'text',
       createdAt: 'text',

@@ -1,6 +1,7 @@
 import type { Migration } from '../../platform/database/schema';
 import { accountTables } from './accounts';
 import { catalogTables } from './catalog';
+import { chatTables } from './chat';
 import { customerTables } from './customers';
 import { deliveryTables } from './deliveries';
 import { importTables } from './imports';
@@ -27,6 +28,7 @@ const parts = [
   refundTables,
   deliveryTables,
   returnTables,
+  chatTables,
   notificationTables,
   reportTables,
 ];

@@ -11,4 +11,6 @@ export async function notificationTables(schema: Schema) {
     { storeId: 'text', memberId: 'text', readThroughId: 'text', mutedKinds: 'text' },
     { key: ['storeId', 'memberId'], references: { members: 'memberId' } },
   );
+  await schema.table('pushTokens', { token: 'text', sessionId: 'text' }, { key: ['token'] });
+  await schema.index('pushTokensBySession', 'pushTokens', ['sessionId']);
 }

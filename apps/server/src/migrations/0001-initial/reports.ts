@@ -15,7 +15,7 @@ export async function reportTables(schema: Schema) {
   await schema.table(
     'dailyVariantSales',
     { storeId: 'text', productId: 'text', date: 'text', variantId: 'text', units: 'integer', revenueCents: 'integer' },
-    { key: ['storeId', 'productId', 'date', 'variantId'] },
+    { key: ['storeId', 'date', 'productId', 'variantId'] },
   );
   await schema.table(
     'dailyCategorySales',

@@ -5,14 +5,22 @@ import { invalid, LIMITS, LIVE_PATH, Refusal } from '@retail-merchant/core';
 import Fastify, { type FastifyBaseLogger, type FastifyError } from 'fastify';
 import { sql } from 'kysely';
 import { serveLiveSocket, type LiveParts } from '../live/live-socket';
+import type { Feature } from '../pipeline/feature';
 import type { Pipeline } from '../pipeline/pipeline';
 import { addCallRoutes } from './call-routes';
+import { addFeatureRoutes } from './feature-routes';
+import { describeApi } from './openapi';
 import { addWebApp, asksForScreen } from './web-app';
 
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
-export async function createHttpServer(pipeline: Pipeline, live: LiveParts, webFolder: string | undefined) {
+export async function createHttpServer(
+  pipeline: Pipeline,
+  features: readonly Feature[],
+  live: LiveParts,
+  webFolder: string | undefined,
+) {
   const { settings, log } = pipeline.reading().services;
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
@@ -45,7 +53,10 @@ export async function createHttpServer(pipeline: Pipeline, live: LiveParts, webF
     return { status: 'ok', product: 'retail-merchant' };
   });
   app.get(LIVE_PATH, { websocket: true }, (socket) => serveLiveSocket(socket, live));
+  let description: object | undefined;
+  app.get('/openapi.json', () => (description ??= describeApi()));
   addCallRoutes(app, pipeline);
+  await addFeatureRoutes(app, pipeline, features, live);
   if (webFolder) await addWebApp(app, webFolder);
   return app;
 }

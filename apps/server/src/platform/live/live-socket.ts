@@ -11,7 +11,7 @@ import {
   type Topic,
 } from '@retail-merchant/core';
 import { can } from '@retail-merchant/core/access';
-import type { Gate, Reading } from '../pipeline/context';
+import type { Gate, Reading, StoreReading } from '../pipeline/context';
 import type { TopicBus } from './topic-bus';
 
 const HELLO_TIMEOUT_MS = 10_000;
@@ -23,8 +23,14 @@ export interface LiveParts {
   reading(): Reading;
 }
 
-/** Tells one member which topics changed in one store. It carries no data, so permissions stay in the queries. */
-export function serveLiveSocket(socket: WebSocket, { gate, topics, reading }: LiveParts) {
+/** One thing in a store to listen to, in place of the whole store. */
+interface Subject {
+  id: string;
+  admit(context: StoreReading, id: string): Promise<void>;
+}
+
+/** Tells one member which topics changed. It carries no data, so permissions stay in the queries. */
+export function serveLiveSocket(socket: WebSocket, { gate, topics, reading }: LiveParts, subject?: Subject) {
   const closeFor = (error: unknown) => {
     if (error instanceof Refusal) return socket.close(LIVE_REFUSED + error.status, error.code);
     reading().services.log.error({ err: error }, 'A live socket failed');
@@ -41,7 +47,11 @@ export function serveLiveSocket(socket: WebSocket, { gate, topics, reading }: Li
     const { token, storeId } = parseOrRefuse(liveHello, readJson(hello));
     const user = await gate.readToken(reading(), token);
     if (socket.readyState !== socket.OPEN) return;
-    const admit = () => gate.member(reading(), user, storeId);
+    async function admit() {
+      const caller = await gate.member(reading(), user, storeId);
+      await subject?.admit({ ...reading(), ...caller }, subject.id);
+      return caller;
+    }
     let admitted = admit();
 
     function tell(changed: Topic[], { recheck }: { recheck: boolean }) {
@@ -54,7 +64,9 @@ export function serveLiveSocket(socket: WebSocket, { gate, topics, reading }: Li
     }
 
     const hear = (changed: Topic[]) => tell(changed, { recheck: changed.includes('access') });
-    const subscriptions = [topics.subscribe(storeId, hear), topics.subscribe(user.id, hear)];
+    const hearAccess = (changed: Topic[]) => changed.includes('access') && hear(['access']);
+    const subscriptions = [storeId, user.id].map((id) => topics.subscribe(id, subject ? hearAccess : hear));
+    if (subject) subscriptions.push(topics.subscribe(subject.id, hear));
     // The heartbeat also notices a session that has simply expired.
     const heartbeat = setInterval(() => tell([], { recheck: true }), LIVE_HEARTBEAT_MS);
     socket.once('close', () => {

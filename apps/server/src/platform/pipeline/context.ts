@@ -5,6 +5,7 @@ import type { Db } from '../database/tables';
 import type { FileStore } from '../files';
 import type { Mailer } from '../mail';
 import type { RateLimits } from '../rate-limits';
+import type { Sealer } from '../sealing';
 import type { Settings } from '../settings';
 
 /* eslint-disable @typescript-eslint/no-empty-object-type -- Features fill these in, so that the platform imports none. */
@@ -19,6 +20,7 @@ export interface Services {
   files: FileStore;
   rateLimits: RateLimits;
   mailer: Mailer | null;
+  sealer: Sealer;
   /** Where links lead. It comes from the settings, never from a request's Host header. */
   publicUrl(): string;
   /** Signs session tokens. */
@@ -51,12 +53,12 @@ export interface Writing extends Reading {
   emit<Name extends keyof Events>(name: Name, event: Events[Name]): Promise<void>;
   /** Tells the open sockets, once this is committed, that these topics changed. */
   announce(...topics: Topic[]): void;
-  /** The same, for the sockets of one person in all their stores. */
-  announceTo(userId: string, ...topics: Topic[]): void;
+  /** The same, for the sockets of one person, or of one conversation. */
+  announceTo(subjectId: string, ...topics: Topic[]): void;
   /** Takes a store's lock too, for a command that starts outside any store, such as accepting an invitation. */
   enterStore(storeId: string): Promise<StoreWriting>;
   /** Has outside work done once this is committed. */
-  enqueue<Kind extends keyof Jobs>(kind: Kind, payload: Jobs[Kind]): Promise<void>;
+  enqueue<Kind extends keyof Jobs>(kind: Kind, payload: Jobs[Kind], options?: { delayMs: number }): Promise<void>;
 }
 
 /** The member is null where a shopper's channel or a job is acting. */
@@ -69,6 +71,11 @@ export type StoreWriting = Writing & InStore;
 
 /** A job runs outside any transaction, and may run again after a crash, so what it does must bear repeating. */
 export interface JobContext extends Reading {
+  /** From 1, this one included. */
+  attempts: number;
+  inStore(): Promise<StoreReading>;
+  /** Like `transact`, but ends the job in the same transaction, for a change that would not bear repeating. */
+  transactOnce(work: (tx: StoreWriting) => Promise<void>): Promise<void>;
   /** A plain transaction, for work that belongs to no store. */
   write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Runs a change in the job's store as any command would: in its turn, with events, topics and jobs. */

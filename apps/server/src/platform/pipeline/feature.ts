@@ -1,5 +1,5 @@
 import { conflict, type CallName, type Contract, type Output, type ParsedInput } from '@retail-merchant/core';
-import type { Callers, Events, JobContext, Jobs, Reading, StoreWriting, Writing } from './context';
+import type { Callers, Events, JobContext, Jobs, Reading, StoreReading, StoreWriting, Writing } from './context';
 
 type Caller<Name extends CallName> = Callers[Contract[Name]['scope']];
 type Context<Name extends CallName> = Caller<Name> & (Contract[Name]['kind'] extends 'command' ? Writing : Reading);
@@ -30,10 +30,24 @@ export interface AnyHandler {
   takesSecret?: boolean;
 }
 
+type WebhookContext = Reading & Pick<JobContext, 'transact'>;
+
+interface WebhookRequest {
+  storeId: string;
+  headers: Record<string, unknown>;
+  form: Record<string, unknown>;
+}
+
 type Part =
   | { part: 'handler'; name: CallName; handler: AnyHandler }
   | { part: 'listener'; name: string; listener(tx: Writing, event: unknown): Promise<void> }
-  | { part: 'job'; name: string; work(context: JobContext, payload: unknown): Promise<void> };
+  | { part: 'job'; name: string; work(context: JobContext, payload: unknown): Promise<void> }
+  | { part: 'socket'; path: string; admit(context: StoreReading, id: string): Promise<void> }
+  | {
+      part: 'webhook';
+      path: string;
+      receive(context: WebhookContext, request: WebhookRequest): Promise<{ type: string; body: string }>;
+    };
 
 /** What a feature adds to the server: handlers for its calls, listeners for earlier features' events, and jobs. */
 export type Feature = readonly Part[];
@@ -57,6 +71,16 @@ export function job<Kind extends keyof Jobs>(
   work: (context: JobContext, payload: Jobs[Kind]) => Promise<void>,
 ): Part {
   return { part: 'job', name, work };
+}
+
+/** A live socket for one thing, whose id is the path's `:id`. It hears what is announced to that id. */
+export function socket(path: string, admit: Extract<Part, { part: 'socket' }>['admit']): Part {
+  return { part: 'socket', path, admit };
+}
+
+/** A form that another company posts to a path with a `:storeId`. `receive` must check who sent it. */
+export function webhook(path: string, receive: Extract<Part, { part: 'webhook' }>['receive']): Part {
+  return { part: 'webhook', path, receive };
 }
 
 /** For a command whose answer is a secret: a repeat does nothing, and cannot learn it. */

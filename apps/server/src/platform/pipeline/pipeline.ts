@@ -4,7 +4,7 @@ import { groupBy, indexBy } from '@retail-merchant/core/collections';
 import type { Database } from '../database/database';
 import { insertJob, JobRunner, type JobRow } from '../jobs';
 import type { TopicBus } from '../live/topic-bus';
-import type { Callers, Gate, Reading, Services, StoreWriting, Writing } from './context';
+import type { Callers, Gate, JobContext, Reading, Services, StoreWriting, Writing } from './context';
 import { partsOf, type AnyHandler, type Feature } from './feature';
 import { admission, type Admit, type Credentials } from './gate';
 import { commandKey, runOnce } from './idempotency';
@@ -49,18 +49,27 @@ export class Pipeline {
     this.handlers = indexBy(partsOf(parts.features, 'handler'), ({ name }) => name);
     this.listeners = groupBy(partsOf(parts.features, 'listener'), ({ name }) => name);
     const jobs = indexBy(partsOf(parts.features, 'job'), ({ name }) => name);
-    this.jobs = new JobRunner(parts, async ({ kind, storeId, payload }) => {
-      const known = jobs.get(kind);
-      if (!known) throw new Error(`No feature runs the job ${kind}`);
-      await known.work(
-        {
-          ...this.reading(),
-          write: (work) => parts.database.write(kind, work),
-          transact: (work) => this.transact(storeId ?? '', work),
-        },
-        JSON.parse(payload),
-      );
+    this.jobs = new JobRunner(parts, async (row) => {
+      const known = jobs.get(row.kind);
+      if (!known) throw new Error(`No feature runs the job ${row.kind}`);
+      await known.work(this.jobContext(row), JSON.parse(row.payload));
     });
+  }
+
+  private jobContext({ id, kind, storeId, attempts }: JobRow): JobContext {
+    const reading = this.reading();
+    const transact: JobContext['transact'] = (work) => this.transact(storeId ?? '', work);
+    return {
+      ...reading,
+      attempts,
+      transact,
+      write: (work) => this.parts.database.write(kind, work),
+      inStore: async () => ({ ...reading, store: await this.parts.gate.store(reading, storeId ?? ''), member: null }),
+      transactOnce: (work) =>
+        transact(async (tx) => {
+          if (await tx.db.deleteFrom('jobs').where('id', '=', id).returning('id').executeTakeFirst()) await work(tx);
+        }),
+    };
   }
 
   reading(db = this.parts.database.reader): Reading {
@@ -127,8 +136,13 @@ export class Pipeline {
       emit: async (name, event) => {
         for (const { listener } of this.listeners.get(name) ?? []) await listener(tx, event);
       },
-      enqueue: async (kind, payload) => {
-        effects.jobs.push(await insertJob(reading, 'store' in caller ? ownerOf(caller) : null, kind, payload));
+      enqueue: async (kind, payload, options) => {
+        const row = await insertJob(
+          reading,
+          { storeId: 'store' in caller ? ownerOf(caller) : null, kind, payload },
+          options?.delayMs,
+        );
+        if (!options) effects.jobs.push(row);
       },
       enterStore: async (storeId) => {
         await this.parts.database.alsoLock(reading.db, storeId);

@@ -1,0 +1,126 @@
+import { invalid, LIMITS } from '@retail-merchant/core';
+import { readWishes, termOf, wordsIn, type DraftLine, type Wish } from '@retail-merchant/core/chat';
+import { indexBy } from '@retail-merchant/core/collections';
+import type { ListedVariant } from '@retail-merchant/core/stock';
+import MiniSearch from 'minisearch';
+import { setImmediate } from 'node:timers/promises';
+import { containsText, handle, wholeList, type StoreReading } from '../../platform/index';
+import { loadCustomer } from '../customers/index';
+import { findVariants, listedVariants, presentListedVariant } from '../stock/index';
+
+const PRODUCTS_PER_SEARCH = 40;
+const RECENT_ORDERS = 30;
+const CANDIDATES_SHOWN = 5;
+
+async function pastPurchases(context: StoreReading, customerId: string | null | undefined) {
+  if (!customerId) return [];
+  const { db, store } = context;
+  const { id } = await loadCustomer(context, customerId);
+  const recent = db
+    .selectFrom('orders')
+    .select('id')
+    .where('storeId', '=', store.id)
+    .where('customerId', '=', id)
+    .orderBy('number', 'desc')
+    .limit(RECENT_ORDERS);
+  const lines = await db
+    .selectFrom('orderLines')
+    .select('variantId')
+    .where('storeId', '=', store.id)
+    .where('orderId', 'in', recent)
+    .execute();
+  return [
+    ...(
+      await findVariants(
+        context,
+        'id',
+        lines.map((line) => line.variantId),
+      )
+    ).values(),
+  ];
+}
+
+/** Narrows a catalog of any size to what is worth ranking: products with every word, or else with the start of one. */
+async function shortlist({ db, store }: StoreReading, { terms }: Wish) {
+  const telling = terms
+    .filter((term) => term.length > 2)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, 4);
+  const productsWith = (parts: string[]) => {
+    let products = db.selectFrom('products').select('id').where('storeId', '=', store.id).where('archived', '=', 0);
+    for (const part of parts) products = products.where(containsText('searchText', part));
+    return products.orderBy('sortName').limit(PRODUCTS_PER_SEARCH).execute();
+  };
+  const found = await productsWith(telling.length > 0 ? telling : terms);
+  if (found.length === 0) for (const term of telling) found.push(...(await productsWith([term.slice(0, 3)])));
+  const variants = await listedVariants(db, store.id)
+    .where(
+      'v.productId',
+      'in',
+      found.map(({ id }) => id),
+    )
+    .execute();
+  return { variants, isCutShort: found.length >= PRODUCTS_PER_SEARCH };
+}
+
+function match(
+  wish: Wish,
+  variants: Map<string, ListedVariant>,
+  boughtBefore: Set<string>,
+  isCutShort: boolean,
+): DraftLine {
+  const index = new MiniSearch({ fields: ['name', 'sku'], tokenize: wordsIn, processTerm: termOf });
+  index.addAll(
+    [...variants.values()].map(({ id, productName, optionValues, sku }) => ({
+      id,
+      sku,
+      name: [productName, ...optionValues].join(' '),
+    })),
+  );
+  const isLong = (term: string) => term.length > 3;
+  const results = index.search(wish.terms.join(' '), {
+    processTerm: (term) => term,
+    prefix: isLong,
+    fuzzy: (term) => isLong(term) && 0.25,
+    boost: { name: 2 },
+    boostDocument: (id: string) => (boughtBefore.has(id) ? 1.5 : 1),
+  });
+  const exact = results.filter((result) => wish.terms.every((term) => result.terms.includes(term)));
+  const candidates = [...new Set([...exact, ...results])]
+    .slice(0, CANDIDATES_SHOWN)
+    .flatMap(({ id }) => variants.get(id as string) ?? []);
+
+  function doubt() {
+    if (!candidates[0]) return 'Nothing in the catalog is like this.';
+    if (exact.length === 0) return 'Not every word matches.';
+    if (exact.length > 1 || isCutShort)
+      return boughtBefore.has(candidates[0].id) ? 'Several fit. This is the one they bought before.' : 'Several fit.';
+    return wish.qty === null || wish.qty === 0 ? 'No quantity was given.' : null;
+  }
+  return { said: wish.said, qty: Math.min(wish.qty || 1, LIMITS.unitsPerLine), candidates, doubt: doubt() };
+}
+
+export const draftOrder = handle('chat.draftOrder', async (context, { text, customerId }) => {
+  const wishes = readWishes(text);
+  if (wishes.length > LIMITS.draftLines) throw invalid(`A draft can have at most ${LIMITS.draftLines} lines.`, 'text');
+  const bought = await pastPurchases(context, customerId);
+  const boughtBefore = new Set(bought.map(({ id }) => id));
+  const lines: DraftLine[] = [];
+  for (const wish of wishes) {
+    const { variants, isCutShort } = await shortlist(context, wish);
+    const onSale = [...bought, ...variants]
+      .filter((row) => row.onSale)
+      .map((row) => presentListedVariant(context, row));
+    lines.push(
+      match(
+        wish,
+        indexBy(onSale, ({ id }) => id),
+        boughtBefore,
+        isCutShort,
+      ),
+    );
+    // A long list is many scans of the catalog, and sales go on between them.
+    await setImmediate();
+  }
+  return wholeList(lines);
+});
