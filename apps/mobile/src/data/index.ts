@@ -7,3 +7,5 @@ export * from './photos';
 export * from './session';
 export * from './typed-numbers';
 export * from './unlock';
+export * from './chat-transport';
+export * from './handover';

@@ -1,14 +1,11 @@
 import { CameraView, useCameraPermissions, type BarcodeType } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
-import { Linking, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { prepareDecoder } from './barcode-decoder';
 
 const SETTINGS = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'qr'] satisfies BarcodeType[],
 };
-
-/** A page cannot open the browser's settings. */
-export const openSettings = Platform.OS === 'web' ? undefined : () => Linking.openSettings();
 
 interface CameraProps {
   /** Called for every frame that shows a code. */

@@ -35,3 +35,11 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: async () => 1,
   authenticateAsync: jest.fn(),
 }));
+
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
+  scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: () => undefined,
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => undefined })),
+}));

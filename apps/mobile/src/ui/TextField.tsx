@@ -36,7 +36,8 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-function Input({ leading, trailing, invalid, ...props }: InputProps) {
+/** A field with no label over it, which must then be named with `aria-label`. */
+export function Input({ leading, trailing, invalid, ...props }: InputProps) {
   const [styles, colors] = [useInputStyles(), useColors()];
   const [focused, setFocused] = useState(false);
   return (

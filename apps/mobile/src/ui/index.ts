@@ -27,6 +27,7 @@ export * from './SwipeRow';
 export * from './Text';
 export * from './TextField';
 export { useIsWide, type Ink, type Tone } from './theme';
+export * from './Thread';
 export * from './Timeline';
 export * from './toasts';
 export * from './Toggle';

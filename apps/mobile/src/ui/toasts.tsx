@@ -61,8 +61,8 @@ export function ToastHost() {
 }
 
 const useStyles = makeStyles(() => ({
-  // Leaves Back and the band's last action within reach.
-  host: { position: 'absolute', left: space(13), right: space(13), alignItems: 'center', pointerEvents: 'box-none' },
+  // Leaves Back and the band's actions within reach.
+  host: { position: 'absolute', left: space(13), right: space(24), alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     width: '100%',
     maxWidth: SIZE.pane,

@@ -5,8 +5,9 @@ import Gift from 'lucide-react-native/icons/gift';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
-import { useAnswer, useCan, useFormat, useList } from '@/data';
-import { Column, Empty, IconButton, ListRow, Loaded, PagedList, Screen, Tabs } from '@/ui';
+import { useAnswer, useCan, useCommand, useFormat, useList } from '@/data';
+import { Column, Empty, IconButton, ListRow, Loaded, PagedList, Screen, Tabs, toastFailure, Toggle } from '@/ui';
+import { MessageCustomerButton } from '../chat';
 import { ContactRows } from './ContactRows';
 import { CustomerSheet } from './CustomerSheet';
 
@@ -27,7 +28,12 @@ export function CustomerScreen({ id }: { id: string }) {
       title={customer?.name ?? 'Customer'}
       back="/customers"
       actions={
-        can(['orders', 'chat']) && <IconButton label="Edit customer" icon={Pencil} onPress={() => setEditing(true)} />
+        <>
+          <MessageCustomerButton customerId={id} />
+          {can(['orders', 'chat']) && (
+            <IconButton label="Edit customer" icon={Pencil} onPress={() => setEditing(true)} />
+          )}
+        </>
       }
       band={can(ORDER_READERS) && <Tabs label="Customer" choices={views} value={view} onChange={setView} />}
     >
@@ -39,11 +45,20 @@ export function CustomerScreen({ id }: { id: string }) {
   );
 }
 
-const contactsOf = (customer: Customer) => (
-  <Column pad={4}>
-    <ContactRows {...customer} />
-  </Column>
-);
+function Contacts({ customer }: { customer: Customer }) {
+  const consent = useCommand('customers.setConsent');
+  return (
+    <Column pad={4} gap={2}>
+      <ContactRows {...customer} />
+      <Toggle
+        label="Has agreed to offers"
+        hint={customer.textsStopped ? 'They have replied STOP, so they get no texts until they send START.' : undefined}
+        value={customer.acceptsOffers}
+        onChange={(acceptsOffers) => void consent.run({ id: customer.id, acceptsOffers }).catch(toastFailure)}
+      />
+    </Column>
+  );
+}
 
 function Orders({ customer }: { customer: Customer }) {
   const { money, date } = useFormat();
@@ -51,7 +66,7 @@ function Orders({ customer }: { customer: Customer }) {
     <PagedList
       from={useList('orders.byCustomer', { customerId: customer.id })}
       keyOf={(order) => order.id}
-      header={contactsOf(customer)}
+      header={<Contacts customer={customer} />}
       empty={<Empty icon={ReceiptText} title="No orders yet" />}
       row={({ id, number, createdAt, status, totalCents }) => (
         <ListRow
@@ -71,7 +86,7 @@ function Points({ customer }: { customer: Customer }) {
     <PagedList
       from={useList('customers.points', { id: customer.id })}
       keyOf={(entry) => entry.id}
-      header={contactsOf(customer)}
+      header={<Contacts customer={customer} />}
       empty={<Empty icon={Gift} title="No points yet" hint="Points are earned while a loyalty promotion runs." />}
       row={({ points, orderNumber, at }) => (
         <ListRow

@@ -21,7 +21,13 @@ export function AlertsScreen() {
       <PagedList
         from={alerts}
         keyOf={(alert) => alert.id}
-        empty={<Empty icon={Bell} title="No alerts" hint="Low stock and new orders show up here as they happen." />}
+        empty={
+          <Empty
+            icon={Bell}
+            title="No alerts"
+            hint="Low stock, new orders, returns and messages show up here as they happen."
+          />
+        }
         row={(alert) => (
           <ListRow
             icon={KINDS[alert.kind].icon}

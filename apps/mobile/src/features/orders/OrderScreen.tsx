@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useAnswer, useCan, useFormat } from '@/data';
 import { Column, Figure, IconButton, List, ListRow, Loaded, Notice, Pill, Row, Screen, Section, Text } from '@/ui';
+import { MessageCustomerButton, OrderUpdates } from '../chat';
 import { ContactRows } from '../customers';
 import { OrderDeliveries } from '../deliveries';
 import { TENDER_NAMES } from '../payments';
@@ -24,13 +25,17 @@ export function OrderScreen({ id }: { id: string }) {
       subtitle={order && `${order.channel === 'online' ? 'Online' : 'In store'} · ${format.dateTime(order.createdAt)}`}
       back="/orders"
       actions={
-        order?.customerId &&
-        can(CUSTOMER_READERS) && (
-          <IconButton
-            label="Open the customer"
-            icon={UserRound}
-            onPress={() => router.push(`/customer/${order.customerId}`)}
-          />
+        order?.customerId && (
+          <>
+            <MessageCustomerButton customerId={order.customerId} />
+            {can(CUSTOMER_READERS) && (
+              <IconButton
+                label="Open the customer"
+                icon={UserRound}
+                onPress={() => router.push(`/customer/${order.customerId}`)}
+              />
+            )}
+          </>
         )
       }
       footer={hasActions && <OrderActions order={order} />}
@@ -105,6 +110,9 @@ function Money({ order }: { order: OrderDetail }) {
             />
           ))}
         </Section>
+      )}
+      {order.customer && (
+        <OrderUpdates orderId={order.id} phone={order.customer.textsStopped ? null : order.customer.phone} />
       )}
     </Column>
   );

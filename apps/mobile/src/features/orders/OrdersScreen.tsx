@@ -2,9 +2,10 @@ import { sumOf } from '@retail-merchant/core/collections';
 import { ORDER_STATUSES, type Order, type OrderStatus } from '@retail-merchant/core/orders';
 import { countOf } from '@retail-merchant/core/text';
 import { router, useLocalSearchParams } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useFormat, useList } from '@/data';
-import { Empty, ListDetail, ListRow, PagedList, Pill, Screen, Tabs, useOpenRow } from '@/ui';
+import { useCan, useFormat, useList } from '@/data';
+import { Button, Empty, ListDetail, ListRow, PagedList, Pill, Screen, Tabs, useOpenRow } from '@/ui';
 import { OrderScreen } from './OrderScreen';
 import { paymentPill, STATUS_PILLS } from './words';
 
@@ -32,7 +33,15 @@ export function OrdersScreen() {
       detail={openId && <OrderScreen key={openId} id={openId} />}
       placeholder={<Empty icon={ReceiptText} title="Pick an order" />}
     >
-      <Screen title="Orders" band={tabs}>
+      <Screen
+        title="Orders"
+        band={tabs}
+        footer={
+          useCan()('orders') && (
+            <Button kind="secondary" icon={Phone} label="Take an order" onPress={() => router.push('/order/new')} />
+          )
+        }
+      >
         <PagedList
           key={status}
           from={orders}

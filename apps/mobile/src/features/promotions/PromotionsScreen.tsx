@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Plus from 'lucide-react-native/icons/plus';
 import { useFormat, useList } from '@/data';
-import { Button, Empty, ListDetail, ListRow, PagedList, Pill, Screen, useOpenRow } from '@/ui';
+import { Button, Empty, Halves, ListDetail, ListRow, PagedList, Pill, Screen, useOpenRow } from '@/ui';
 import { PromotionScreen } from './PromotionScreen';
 import { describeOffer, STATUS_PILLS } from './words';
 
@@ -19,7 +19,12 @@ export function PromotionsScreen() {
       <Screen
         title="Promotions"
         back="/more"
-        footer={<Button icon={Plus} label="New promotion" onPress={() => router.push('/promotion/new')} />}
+        footer={
+          <Halves>
+            <Button kind="secondary" label="Send an offer" onPress={() => router.push('/offer')} />
+            <Button icon={Plus} label="New promotion" onPress={() => router.push('/promotion/new')} />
+          </Halves>
+        }
       >
         <PagedList
           from={promotions}

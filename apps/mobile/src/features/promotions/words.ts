@@ -1,4 +1,4 @@
-import type { Promotion } from '@retail-merchant/core/promotions';
+import { describeReward, type Promotion } from '@retail-merchant/core/promotions';
 import { countOf } from '@retail-merchant/core/text';
 import type { Format } from '@/data';
 import type { PillProps } from '@/ui';
@@ -11,10 +11,10 @@ export const STATUS_PILLS: Record<Promotion['status'], PillProps> = {
   ended: { label: 'Ended' },
 };
 
-export function describeOffer({ type, value, pointsPerUnit, scope, targetIds }: Promotion, { money }: Format): string {
+export function describeOffer(promotion: Promotion, { money }: Format): string {
+  const { scope, targetIds } = promotion;
   const on = { all: 'everything', products: countOf(targetIds.length, 'product'), categories: targetIds.join(', ') }[
     scope
   ];
-  if (type === 'loyalty') return `${countOf(pointsPerUnit ?? 0, 'point')} a unit spent on ${on}`;
-  return `${type === 'fixed' ? money(value) : `${value}%`} off ${on}`;
+  return `${describeReward(promotion, money)} on ${on}`;
 }

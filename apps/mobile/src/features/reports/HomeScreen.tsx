@@ -28,6 +28,7 @@ import {
   type IconShape,
   type Tone,
 } from '@/ui';
+import { AlertPermissionBanner } from '../notifications';
 
 export function HomeScreen() {
   const format = useFormat();
@@ -82,6 +83,7 @@ function Dashboard({ orders, lowStock, openReturns, unreadChats, recounts, hasPr
           {can('catalog') && <ListRow icon={Plus} title="Add product" onPress={() => router.push('/product/new')} />}
         </Section>
       )}
+      <AlertPermissionBanner />
     </Page>
   );
 }

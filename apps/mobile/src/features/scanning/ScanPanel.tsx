@@ -3,7 +3,8 @@ import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState } from 'react';
 import { buzz } from '@/device/buzz';
-import { Camera, openSettings } from '@/device/Camera';
+import { Camera } from '@/device/Camera';
+import { openSettings } from '@/device/links';
 import { Button, Column, Halves, Notice, TextField, VERBATIM, Viewfinder } from '@/ui';
 import { createLabelCounter } from './label-counter';
 

@@ -3,10 +3,19 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { use } from 'react';
 import { CurrentMembership, useForgetOnRoleChange, useIsOnline, useLiveUpdates, useMembership } from '@/data';
 import { Column, Notice, Row, ScreenExtras, SideBar, useIsWide, useStackOptions } from '@/ui';
+import { ChatButton } from '../chat';
 import { AlertsButton, LiveAlerts } from '../notifications';
 import { useDestinations } from './destinations';
 
-const EXTRAS = { banner: <OfflineBanner />, mainActions: <AlertsButton /> };
+const EXTRAS = {
+  banner: <OfflineBanner />,
+  mainActions: (
+    <>
+      <ChatButton />
+      <AlertsButton />
+    </>
+  ),
+};
 
 export function StoreLayout() {
   const membership = use(CurrentMembership);

@@ -1,5 +1,6 @@
 import { storeSettings } from '@retail-merchant/core/stores';
 import { router } from 'expo-router';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Plug from 'lucide-react-native/icons/plug';
 import { typedCount, useCan, useCommand, useStore } from '@/data';
 import {
@@ -111,6 +112,12 @@ function OwnerSettings() {
             title="Shopper channel"
             subtitle={hasChannelKey ? 'It has a key' : 'Take orders from your site or bot'}
             onPress={() => router.push('/channel')}
+          />
+          <ListRow
+            icon={MessageSquare}
+            title="Text messages"
+            subtitle="Reach customers through your Twilio account"
+            onPress={() => router.push('/sms')}
           />
         </Section>
         <AlertPreferences />

@@ -1,4 +1,5 @@
 import { text } from '@retail-merchant/core';
+import type { Promotion } from '@retail-merchant/core/promotions';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
@@ -30,17 +31,25 @@ export function SaleExtras() {
       {sheet === 'customer' && (
         <CustomerPicker onClose={close} onPick={(picked) => useExtras.setState({ customer: picked })} />
       )}
-      {sheet === 'code' && <CodeSheet onClose={close} />}
+      {sheet === 'code' && (
+        <CodeSheet onEntered={(promotion) => useExtras.setState({ entered: promotion })} onClose={close} />
+      )}
     </FilterBar>
   );
 }
 
-function CodeSheet({ onClose }: { onClose(): void }) {
+export function CodeSheet({
+  onEntered,
+  onClose,
+}: {
+  onEntered(promotion: Promotion | undefined): void;
+  onClose(): void;
+}) {
   const { control, submit, isSaving, failure } = useSavingForm({
     schema: z.object({ promotionCode: text('The code', 40) }),
     initial: { promotionCode: '' },
     async save({ promotionCode }) {
-      useExtras.setState({ entered: (await callServer('promotions.forTill', { code: promotionCode })).items[0] });
+      onEntered((await callServer('promotions.forTill', { code: promotionCode })).items[0]);
       onClose();
     },
   });

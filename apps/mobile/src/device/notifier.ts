@@ -1,0 +1,47 @@
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import type { AlertTarget, Notifier } from './notifier-types';
+
+// Loaded at first use, because in Expo Go on Android merely importing it complains about push.
+const load = () => import('expo-notifications');
+
+export const notifier: Notifier = {
+  permission: async () => (await (await load()).getPermissionsAsync()).status,
+
+  async ask() {
+    const notifications = await load();
+    // Android asks only once the app has a channel.
+    await notifications.setNotificationChannelAsync('default', {
+      name: 'Alerts',
+      importance: notifications.AndroidImportance.HIGH,
+    });
+    await notifications.requestPermissionsAsync();
+  },
+
+  async show({ title, body, target }) {
+    await (await load()).scheduleNotificationAsync({ content: { title, body, data: { ...target } }, trigger: null });
+  },
+
+  onTap(open) {
+    const listening = load().then((notifications) => {
+      function take(response: ReturnType<typeof notifications.getLastNotificationResponse>) {
+        if (!response) return;
+        notifications.clearLastNotificationResponse();
+        open(response.notification.request.content.data as unknown as AlertTarget);
+      }
+      // The tap that started the app came before anyone was listening.
+      take(notifications.getLastNotificationResponse());
+      return notifications.addNotificationResponseReceivedListener(take);
+    });
+    return () => void listening.then((subscription) => subscription.remove());
+  },
+
+  async pushToken() {
+    const projectId =
+      Constants.easConfig?.projectId ??
+      (Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined)?.projectId;
+    if (!projectId || (Platform.OS === 'android' && isRunningInExpoGo())) return null;
+    return (await (await load()).getExpoPushTokenAsync({ projectId })).data;
+  },
+};

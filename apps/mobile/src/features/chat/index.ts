@@ -1,0 +1,2 @@
+export { ChatButton, MessageCustomerButton } from './buttons';
+export { OrderUpdates } from './OrderUpdates';
