@@ -1,8 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { v7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 
 /** Ordered by time, so new rows land together at the end of an index. */
-export const newId = (): string => v7();
+export const newId = (): string => uuidv7();
 
 export const newSecret = () => randomBytes(32).toString('base64url');
 

@@ -2,7 +2,7 @@ import type { Compilable, CompiledQuery } from 'kysely';
 import type { Db } from './tables';
 
 class Slot {
-  constructor(readonly name: string) {}
+  constructor(readonly name: string | number) {}
 }
 
 /**
@@ -10,7 +10,9 @@ class Slot {
  * `build` is given stand-ins for the values, so it must only pass them on, never look at them.
  */
 export function prepared<Values extends object, Row>(build: (db: Db, values: Values) => Compilable<Row>) {
-  const slots = new Proxy({} as Values, { get: (_, name) => new Slot(String(name)) });
+  const slots = new Proxy({} as Values, {
+    get: (_, name) => new Slot(/^\d/.test(String(name)) ? Number(name) : String(name)),
+  });
   const byEngine = new WeakMap<object, CompiledQuery<Row>>();
   return async (db: Db, values: Values): Promise<Row[]> => {
     const engine = db.getExecutor().adapter;

@@ -6,6 +6,7 @@ import {
   SqliteQueryCompiler,
   type BinaryOperationNode,
   type CompiledQuery,
+  type QueryResult,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { inListValues, kyselyOver, type Engine } from './engine';
@@ -25,14 +26,29 @@ class Compiler extends SqliteQueryCompiler {
   }
 }
 
+/** Rows are fetched as arrays: the objects that better-sqlite3 makes are slow to make, to read and to write as JSON. */
+function runnerOf(statement: Sqlite.Statement): (values: unknown[]) => QueryResult<unknown> {
+  if (!statement.reader) return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) });
+  const columns = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(columns.map((name) => [name, null]));
+  function rowOf(cells: unknown) {
+    const row: Record<string, unknown> = { ...blank };
+    columns.forEach((name, at) => (row[name] = (cells as unknown[])[at]));
+    return row;
+  }
+  statement.raw();
+  return (values) => ({ rows: statement.all(values).map(rowOf) });
+}
+
 function kyselyOn(sqlite: Sqlite.Database): Db {
-  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => sqlite.prepare(sql) });
+  const runners = new LRUCache<string, ReturnType<typeof runnerOf>>({
+    max: 1000,
+    memoMethod: (sql) => runnerOf(sqlite.prepare(sql)),
+  });
   const connection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
-      const statement = statements.memo(sql);
       const values = parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
-      if (statement.reader) return { rows: statement.all(values) as Row[] };
-      return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
+      return runners.memo(sql)(values) as QueryResult<Row>;
     },
   };
   return kyselyOver(
@@ -51,6 +67,8 @@ export function openSqlite(file: string): Engine {
   // Neither setting is kept in the file, and without them a power cut can take acknowledged sales.
   writing.pragma('synchronous = FULL');
   writing.pragma('fullfsync = ON');
+  // Sales touch the same pages again and again, so copying them back less often saves much of the writing.
+  writing.pragma('wal_autocheckpoint = 4000');
   writing.pragma('foreign_keys = ON');
   // Savepoints keep their undo pages in a temporary journal, which durability does not depend on.
   writing.pragma('temp_store = MEMORY');

@@ -1,4 +1,6 @@
-import { sql, type Insertable, type InsertObject, type SqlBool } from 'kysely';
+import { sql, type Insertable, type SqlBool } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { prepared } from './prepared';
 import type { Db, Tables } from './tables';
 
 // Far below both engines' limits on parameters, and small enough that the statements are worth keeping prepared.
@@ -7,19 +9,40 @@ const ROWS_PER_STATEMENT = 100;
 type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
 type Columns<Table extends keyof Tables> = readonly (keyof Tables[Table] & string)[];
 
-function* inserts<Table extends keyof Tables>(db: Db, table: Table, rows: readonly Row<Table>[]) {
+const templates = new LRUCache<string, (db: Db, values: unknown[]) => Promise<unknown>>({ max: 1000 });
+
+/** Every sale makes several of these, so each shape of statement is built once. All rows must have the same columns. */
+async function insertAll(db: Db, table: keyof Tables, rows: readonly object[], onConflict = '') {
+  const columns = Object.keys(rows[0] ?? {});
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    yield db.insertInto(table).values(rows.slice(start, start + ROWS_PER_STATEMENT) as InsertObject<Tables, Table>[]);
+    const chunk = rows.slice(start, start + ROWS_PER_STATEMENT) as Record<string, unknown>[];
+    const shape = `${table} ${chunk.length} ${columns.join()} ${onConflict}`;
+    const insert = templates.get(shape) ?? insertOf(table, columns, chunk.length, onConflict);
+    templates.set(shape, insert);
+    const values: unknown[] = [];
+    for (const row of chunk) for (const column of columns) values.push(row[column]);
+    await insert(db, values);
   }
 }
 
+function insertOf(table: keyof Tables, columns: string[], rowCount: number, onConflict: string) {
+  return prepared((db, values: unknown[]) => {
+    const rowAt = (row: number) =>
+      Object.fromEntries(columns.map((column, at) => [column, values[row * columns.length + at]]));
+    return db
+      .insertInto(table)
+      .values(Array.from({ length: rowCount }, (_, row) => rowAt(row)))
+      .modifyEnd(sql.raw(onConflict));
+  });
+}
+
 /** Inserts any number of rows, none included. */
-export async function insertRows<Table extends keyof Tables>(db: Db, table: Table, rows: readonly Row<Table>[]) {
-  for (const insert of inserts(db, table, rows)) await insert.execute();
+export function insertRows<Table extends keyof Tables>(db: Db, table: Table, rows: readonly Row<Table>[]) {
+  return insertAll(db, table, rows);
 }
 
 /** Inserts the rows. Where the key is taken, the `replace` columns are overwritten and the `add` columns added to. */
-export async function upsertRows<Table extends keyof Tables>(
+export function upsertRows<Table extends keyof Tables>(
   db: Db,
   table: Table,
   rows: readonly Row<Table>[],
@@ -29,8 +52,7 @@ export async function upsertRows<Table extends keyof Tables>(
     ...replace.map((column) => `"${column}" = excluded."${column}"`),
     ...add.map((column) => `"${column}" = "${table}"."${column}" + excluded."${column}"`),
   ];
-  const onConflict = sql.raw(`on conflict ("${key.join('", "')}") do update set ${changes.join(', ')}`);
-  for (const insert of inserts(db, table, rows)) await insert.modifyEnd(onConflict).execute();
+  return insertAll(db, table, rows, `on conflict ("${key.join('", "')}") do update set ${changes.join(', ')}`);
 }
 
 /** Takes the text literally. Both sides must be folded already, since the engines disagree on letter case. */
