@@ -106,12 +106,10 @@ test('a phone order is taken for a new customer, who agrees to offers and gets o
 test('a hidden tab raises the browser’s own notification, whose click opens the order', async ({ page, shop }) => {
   const mug = await shop.addItem('MUG');
   await page.addInitScript(() => {
-    window.Notification = class {
-      static permission = 'granted';
-      constructor(title) {
-        window.raised = Object.assign(this, { title });
-      }
+    window.Notification = function (title) {
+      window.raised = Object.assign(this, { title });
     };
+    window.Notification.permission = 'granted';
   });
   await openAs(page, shop);
   await expect(button(page, 'Pending: 0')).toBeVisible();

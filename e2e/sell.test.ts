@@ -49,6 +49,21 @@ test('a sale whose answer was lost is not made twice, even when it is tried agai
   await button(page, 'Card').click();
   await expect(shown(page, 'Sold for $10.00 · Order #1')).toBeVisible();
   expect(await shop.stockOf(mug)).toBe(9);
+
+  // A cart that is cleared instead is over, and the next customer's is a sale of its own.
+  await page.route('**/orders/recordSale', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  for (const target of [tile(page, 'MUG'), button(page, 'Cash')]) await target.click();
+  await expect(shown(page, /server cannot be reached/)).toBeVisible();
+  for (const target of [
+    tab(page, 'Cart (1)'),
+    button(page, 'Clear the cart'),
+    button(page, 'Clear'),
+    tab(page, 'Items'),
+    tile(page, 'MUG'),
+    button(page, 'Cash'),
+  ])
+    await target.click();
+  await expect(shown(page, 'Sold for $10.00 · Order #3')).toBeVisible();
 });
 
 test('a price that changed under the cart is shown before anything is sold', async ({ page, shop }) => {

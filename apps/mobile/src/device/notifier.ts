@@ -38,9 +38,7 @@ export const notifier: Notifier = {
   },
 
   async pushToken() {
-    const projectId =
-      Constants.easConfig?.projectId ??
-      (Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined)?.projectId;
+    const { projectId } = (Constants.expoConfig?.extra?.eas ?? {}) as { projectId?: string };
     if (!projectId || (Platform.OS === 'android' && isRunningInExpoGo())) return null;
     return (await (await load()).getExpoPushTokenAsync({ projectId })).data;
   },

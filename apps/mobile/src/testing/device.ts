@@ -43,3 +43,5 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: () => undefined,
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => undefined })),
 }));
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
-import { makeStyles, RADIUS, SIZE, space } from './theme';
+import { makeStyles, RADIUS, SIZE, space, useIsWide } from './theme';
 import { Touch } from './Touch';
 
 export interface Choice<Value> {
@@ -123,9 +123,10 @@ export function Suggestions({ of, onPick }: { of: readonly string[]; onPick(sugg
   );
 }
 
-/** Filters above a list, scrolling sideways. */
+/** Filters above a list. They scroll sideways on a phone, and wrap where there may be only a mouse. */
 export function FilterBar({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  if (useIsWide()) return <View style={[styles.filterBar, styles.filters, styles.choices]}>{children}</View>;
   return (
     <View style={styles.filterBar}>
       <ScrollView

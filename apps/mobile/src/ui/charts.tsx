@@ -32,7 +32,7 @@ export function TrendChart({ name, points, show }: { name: string; points: Point
     </Text>
   );
   return (
-    <Column gap={2}>
+    <Column gap={5}>
       <Row justify="space-between" gap={2}>
         <Text ink="muted">{shown.label}</Text>
         <Text type="strong" figure>

@@ -32,6 +32,7 @@ export * from './Timeline';
 export * from './toasts';
 export * from './Toggle';
 export { Tappable } from './Touch';
+export * from './useIsSettled';
 export * from './useLeaveGuard';
 export * from './Viewfinder';
 export * from './Welcome';

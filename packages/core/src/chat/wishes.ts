@@ -23,6 +23,9 @@ const FILLER = new Set(
 );
 const SIZES = new Map(Object.entries({ small: 's', medium: 'm', med: 'm', large: 'l' }));
 
+const isFiller = (word: string) => FILLER.has(word.toLowerCase());
+const numberOf = (word: string) => (/^\d{1,4}$/.test(word) ? Number(word) : NUMBERS.get(word.toLowerCase()));
+
 /** How a word is compared, in a message and in the catalog alike: no case, no plural, and sizes by their letter. */
 export function termOf(word: string): string {
   const folded = foldLoosely(word);
@@ -39,13 +42,16 @@ export function readWishes(text: string): Wish[] {
   return text.split(/[\n;,]|[.!?](?=\s|$)|\s(?:and|plus|&|\+)\s/i).flatMap((part) => {
     const said = part.trim().replace(/^(?:[-*•]|\d+\))\s+/, '');
     const times = /(?:^|\s)(?:[x×]\s?(\d+)|(\d+)\s?[x×])(?=\s|$)/i.exec(said);
-    const rest = wordsIn(times ? said.replace(times[0], ' ') : said).filter((word) => !FILLER.has(word.toLowerCase()));
+    const all = wordsIn(times ? said.replace(times[0], ' ') : said);
+    // In a sentence, such as "could you put aside 2 mugs", all before the number is lead-in.
+    const numberAt = !times && isFiller(all[0] ?? '') ? all.findIndex((word) => numberOf(word) !== undefined) : 0;
+    const rest = all.slice(numberAt > 0 && numberAt < all.length - 1 ? numberAt : 0).filter((word) => !isFiller(word));
     let qty = times ? Number(times[1] ?? times[2]) : null;
     // Only a leading number counts: a later one is a size or part of a name. "A dozen" is 1 × 12.
     while (!times && rest.length > 1) {
-      const first = rest[0]?.toLowerCase() ?? '';
-      const number = NUMBERS.get(first) ?? (qty === null && /^\d{1,4}$/.test(first) ? Number(first) : undefined);
-      if (number === undefined) break;
+      const first = rest[0] ?? '';
+      const number = numberOf(first);
+      if (number === undefined || (qty !== null && /\d/.test(first))) break;
       qty = (qty ?? 1) * number;
       rest.shift();
     }

@@ -37,7 +37,7 @@ const activity = z.object({
   /** What was changed: a variant, an order, a person, a role or the store. */
   subject: z.string(),
   change: z.string(),
-  memberName: z.string(),
+  memberName: z.string().nullable(),
   at: z.string(),
 });
 

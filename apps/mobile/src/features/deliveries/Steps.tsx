@@ -7,7 +7,18 @@ import {
 import { useState } from 'react';
 import { z } from 'zod';
 import { useCommand, useFormat } from '@/data';
-import { Button, Choices, FormText, Halves, Notice, Sheet, Suggestions, toastFailure, useSavingForm } from '@/ui';
+import {
+  Button,
+  Choices,
+  FormText,
+  Halves,
+  Notice,
+  Sheet,
+  Suggestions,
+  toastFailure,
+  useIsSettled,
+  useSavingForm,
+} from '@/ui';
 import { describeSettlement, SETTLEMENTS, settlementInput, type Settlement } from '../payments';
 
 /** The next step as one large button, with Delivered always one tap away. */
@@ -16,6 +27,7 @@ export function Steps({ delivery: { id, status, collectCents } }: { delivery: De
   const advance = useCommand('deliveries.advance');
   const [settlement, setSettlement] = useState<Settlement>('cash');
   const [isFailing, setFailing] = useState(false);
+  const isBusy = !useIsSettled(status) || advance.isRunning;
   const [next] = stepsBetween(status, 'delivered') ?? [];
   if (!next) return null;
 
@@ -30,7 +42,7 @@ export function Steps({ delivery: { id, status, collectCents } }: { delivery: De
       )}
       <Button
         label={next === 'delivered' ? delivered : DELIVERY_STATUS_NAMES[next]}
-        busy={advance.isRunning}
+        busy={isBusy}
         onPress={() => moveTo(next)}
       />
       {next === 'delivered' ? (
@@ -38,7 +50,7 @@ export function Steps({ delivery: { id, status, collectCents } }: { delivery: De
       ) : (
         <Halves>
           {failed}
-          <Button kind="secondary" label={delivered} disabled={advance.isRunning} onPress={() => moveTo('delivered')} />
+          <Button kind="secondary" label={delivered} disabled={isBusy} onPress={() => moveTo('delivered')} />
         </Halves>
       )}
       {isFailing && <FailureSheet id={id} onClose={() => setFailing(false)} />}

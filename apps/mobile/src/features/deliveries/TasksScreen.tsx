@@ -26,7 +26,7 @@ import { Steps } from './Steps';
 const isToDo = ({ status }: Delivery) => stepsBetween(status, 'delivered') !== null;
 const isOverdue = (task: Delivery) => isToDo(task) && Date.parse(task.windowEnd) < Date.now();
 
-/** A driver's whole app. Finished tasks keep their place, so that a second tap cannot land on the next one. */
+/** A driver's whole app. */
 export function TasksScreen({ isHome }: { isHome?: boolean }) {
   const tasks = useList('deliveries.mine', {});
   return (

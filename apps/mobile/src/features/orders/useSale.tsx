@@ -1,6 +1,6 @@
 import type { ShortVariant } from '@retail-merchant/core';
 import type { Order, Tender } from '@retail-merchant/core/orders';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { callServer, isRefusal, useCommand } from '@/data';
 import { buzz } from '@/device/buzz';
 import { newId } from '@/device/ids';
@@ -69,5 +69,8 @@ export function useSale() {
     }
   }
 
-  return { sell, paying, price };
+  /** For when the cart is given up, so that the next customer's sale is not taken for a retry of it. */
+  const abandon = useCallback(() => void (orderId.current = undefined), []);
+
+  return { sell, paying, price, abandon };
 }

@@ -26,6 +26,7 @@ import {
   Text,
   toastFailure,
   Toggle,
+  useIsSettled,
   useSavingForm,
 } from '@/ui';
 import { Refunds } from '../refunds';
@@ -38,6 +39,7 @@ export function ReturnScreen({ id }: { id: string }) {
   const [damaged, setDamaged] = useState<string[]>([]);
   const item = answer.data;
   const isReceivable = item?.status === 'approved' && can('returns');
+  const isSettled = useIsSettled(isReceivable);
   return (
     <Screen
       title={item ? `Return of #${item.orderNumber}` : 'Return'}
@@ -56,7 +58,7 @@ export function ReturnScreen({ id }: { id: string }) {
         item?.status === 'requested' ? (
           <Decision id={id} />
         ) : (
-          isReceivable && <Receive id={id} damagedVariantIds={damaged} />
+          isReceivable && <Receive isSettled={isSettled} id={id} damagedVariantIds={damaged} />
         )
       }
     >
@@ -190,12 +192,12 @@ function RejectSheet({ id, onClose }: { id: string; onClose(): void }) {
   );
 }
 
-function Receive(request: { id: string; damagedVariantIds: string[] }) {
+function Receive({ isSettled, ...request }: { isSettled: boolean; id: string; damagedVariantIds: string[] }) {
   const receive = useCommand('returns.receive');
   return (
     <Button
       label="Mark received"
-      busy={receive.isRunning}
+      busy={receive.isRunning || !isSettled}
       onPress={() =>
         requireUnlock('Unlock to give a refund')
           .then(() => receive.run(request))

@@ -47,7 +47,7 @@ export function ActivityScreen() {
           <ListRow
             icon={KINDS[entry.kind].icon}
             title={entry.subject}
-            subtitle={`${entry.memberName} · ${dateTime(entry.at)}`}
+            subtitle={[entry.memberName, dateTime(entry.at)].filter(Boolean).join(' · ')}
           >
             <Text>{entry.change}</Text>
           </ListRow>

@@ -162,7 +162,7 @@ test('a message becomes a draft, whose unsure lines say why', async () => {
       doubt,
     ]);
 
-  expect(await read('Hi! Can I get 2 red tees medium and a blue mug please')).toEqual([
+  expect(await read('Hi! Could you put aside 2 red tees medium and a blue mug please')).toEqual([
     [2, 'tee-M-Red', null],
     [1, 'mug-Blue', null],
   ]);

@@ -86,18 +86,24 @@ function match(
     boostDocument: (id: string) => (boughtBefore.has(id) ? 1.5 : 1),
   });
   const exact = results.filter((result) => wish.terms.every((term) => result.terms.includes(term)));
-  const candidates = [...new Set([...exact, ...results])]
+  const candidates = (exact.length > 0 ? exact : results)
     .slice(0, CANDIDATES_SHOWN)
     .flatMap(({ id }) => variants.get(id as string) ?? []);
 
-  function doubt() {
+  function doubtOfItem() {
     if (!candidates[0]) return 'Nothing in the catalog is like this.';
     if (exact.length === 0) return 'Not every word matches.';
     if (exact.length > 1 || isCutShort)
       return boughtBefore.has(candidates[0].id) ? 'Several fit. This is the one they bought before.' : 'Several fit.';
-    return wish.qty === null || wish.qty === 0 ? 'No quantity was given.' : null;
+    return null;
   }
-  return { said: wish.said, qty: Math.min(wish.qty || 1, LIMITS.unitsPerLine), candidates, doubt: doubt() };
+  const doubts = [doubtOfItem(), !wish.qty && candidates.length > 0 && 'No quantity was given.'].filter(Boolean);
+  return {
+    said: wish.said,
+    qty: Math.min(wish.qty || 1, LIMITS.unitsPerLine),
+    candidates,
+    doubt: doubts.join(' ') || null,
+  };
 }
 
 export const draftOrder = handle('chat.draftOrder', async (context, { text, customerId }) => {

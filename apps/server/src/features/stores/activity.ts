@@ -20,6 +20,5 @@ export const listActivity = handle('activity.list', async ({ db, store }, input)
     .select(['a.id', 'a.kind', 'a.subject', 'a.change', 'a.at', 'm.name as memberName'])
     .where('a.storeId', '=', store.id);
   if (input.kind) entries = entries.where('a.kind', '=', input.kind);
-  const page = await paginate(entries, input, { by: { 'a.id': 'text' }, descending: true });
-  return { ...page, items: page.items.map((entry) => ({ ...entry, memberName: entry.memberName ?? 'Automatic' })) };
+  return paginate(entries, input, { by: { 'a.id': 'text' }, descending: true });
 });

@@ -1,9 +1,10 @@
+import { Unreachable } from '@retail-merchant/client';
 import { sumOf } from '@retail-merchant/core/collections';
 import type { Cart, Tender } from '@retail-merchant/core/orders';
 import { countOf } from '@retail-merchant/core/text';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { isRefusal, useFormat, useStore } from '@/data';
 import { buzz } from '@/device/buzz';
 import { Button, Figure, Halves, Notice } from '@/ui';
@@ -11,11 +12,14 @@ import { useSale } from '../useSale';
 import { TILL_TENDERS } from '../words';
 import { refreshPrices, removeSold, useCart, useExtras } from './cart';
 
+const UNSURE = 'The server cannot be reached, so this sale may not be in. Try again: it will not be made twice.';
+
 export function Checkout({ onSold }: { onSold(): void }) {
   const { money } = useFormat();
   const { tax } = useStore();
   const [cart, extras] = [useCart(), useExtras()];
-  const { sell, paying, price } = useSale();
+  const { sell, paying, price, abandon } = useSale();
+  useEffect(() => useCart.subscribe((lines) => lines.length === 0 && abandon()), [abandon]);
   /** What became of the last try. It stands until the cart changes. */
   const [outcome, setOutcome] = useState<{ cart: Cart; tone: 'success' | 'danger'; message: string }>();
   const report = (tone: 'success' | 'danger', message: string) =>
@@ -30,7 +34,8 @@ export function Checkout({ onSold }: { onSold(): void }) {
       report('success', `Sold for ${money(order.totalCents)} · Order #${order.number}`);
       onSold();
     } catch (error) {
-      if (!isRefusal(error, 'PAYMENT_MISMATCH')) return report('danger', (error as Error).message);
+      if (!isRefusal(error, 'PAYMENT_MISMATCH'))
+        return report('danger', error instanceof Unreachable ? UNSURE : (error as Error).message);
       await refreshPrices().catch(() => undefined);
       report('danger', 'A price has changed, so nothing was sold. Check the new total.');
     }
