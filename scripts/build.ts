@@ -43,9 +43,24 @@ async function bundleServer() {
 }
 
 async function exportWeb() {
+  const { generateSW } = await import('workbox-build');
   await expo(['export', '--platform', 'web', '--output-dir', '../../dist/web'], {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  const { warnings } = await generateSW({
+    globDirectory: 'dist/web',
+    globPatterns: ['**/*.{js,css,html,ttf,wasm,png,ico}', 'manifest.json'],
+    // The default leaves out anything under a node_modules folder, which is where Expo puts the typeface.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    swDest: 'dist/web/sw.js',
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    clientsClaim: true,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|shopper|health|openapi)/],
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
   const files = await glob('dist/web/**/*.{js,css,html,ttf,wasm}');
   await Promise.all(
     files.map(async (file) => {

@@ -6,6 +6,8 @@ test.each([
   ['/staff', 'Invite'],
   ['/settings', 'Chat messages'],
   ['/activity', 'Channel key'],
+  ['/unsent', 'Everything is sent'],
+  ['/review', 'Nothing to review'],
   ['/account', 'Unlock for refunds and staff'],
   ['/join', 'Invitation code'],
 ])('%s shows the server’s data', async (route, text) => {

@@ -2,7 +2,7 @@ import { headersOf } from '@retail-merchant/client';
 import { contract, pathOf } from '@retail-merchant/core';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
-import { formWith, openShop, runningPromotion, signUp, useServer } from './testing/index';
+import { chargedSale, formWith, openShop, runningPromotion, signUp, useServer } from './testing/index';
 
 // Who may make each call, written from the rules of access and not from the contract.
 // O, M, C and D are the default roles. The input is a good one, so that an allowed call really runs.
@@ -58,6 +58,10 @@ const STORE_CALLS = {
   'orders.recordPayment': ['OMC', (has) => ({ id: has.pending, tender: 'cash' })],
   'orders.complete': ['OMC', (has) => ({ id: has.pending })],
   'orders.cancel': ['OMC', (has) => ({ id: has.pending, reason: 'No' })],
+  'catalog.changes': ['OMC'],
+  'orders.toReview': ['OM'],
+  'orders.markReviewed': ['OM', async (has) => ({ id: await has.newLateSale() })],
+  'queue.discard': ['OM', { name: 'orders.recordSale', label: 'Sale', input: {}, reason: 'Twice' }],
   'orders.get': ['OMC', (has) => ({ id: has.pending })],
   'orders.byStatus': ['OMC', { status: 'pending' }],
   'orders.byCustomer': ['OMC', (has) => ({ customerId: has.customer })],
@@ -187,6 +191,7 @@ async function furnishedStore() {
     role,
     notification,
     conversation: await idOf('chat.open', { customerId: pending.customerId }),
+    newLateSale: () => idOf('orders.recordSale', chargedSale([[mug, 1]], { soldAt: '2026-01-01T00:00:00Z' }).input),
     newReply: () => idOf('chat.saveReply', { body: 'Hi' }),
     variant: mug.id,
     product: mug.productId,

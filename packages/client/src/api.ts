@@ -31,7 +31,7 @@ export interface CallOptions {
 /** No verdict came from our server, so a command may or may not have been applied. */
 export class Unreachable extends Error {
   constructor(cause?: unknown) {
-    super('The server cannot be reached. Check your connection and try again.', { cause });
+    super('This needs a connection, and the server cannot be reached. Check your connection and try again.', { cause });
   }
 }
 

@@ -14,7 +14,7 @@ import { useIsFocused } from 'expo-router';
 import { useId, useRef, useState } from 'react';
 import { create } from 'zustand';
 import { newId } from '@/device/ids';
-import { queryClient } from './cache';
+import { KEPT_MS, queryClient } from './cache';
 import { currentConnection, endSession, useSession } from './session';
 
 /** False from a call that got no answer until one that gets any. */
@@ -55,10 +55,13 @@ function useQueryOptions(
   );
   // A screen under another stays mounted. It stops listening, and catches up when it is shown again.
   const subscribed = useIsFocused();
+  // What a search found is not worth keeping for a day with no connection.
+  const isKept = scope !== 'public' && !(input as { search?: string }).search;
   return {
     queryKey: [name, owner, input, form],
     enabled,
     subscribed,
+    ...(isKept && { gcTime: KEPT_MS, meta: { isKept } }),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
 }

@@ -9,3 +9,5 @@ export * from './typed-numbers';
 export * from './unlock';
 export * from './chat-transport';
 export * from './handover';
+export * from './offline';
+export * from './persistence';

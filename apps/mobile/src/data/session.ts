@@ -33,3 +33,6 @@ export const chooseStore = (storeId: string) => useSession.setState({ storeId })
 /** A token is never sent to another server than the one that issued it. */
 export const chooseServer = (chosenServerUrl: string) =>
   useSession.setState({ chosenServerUrl, account: undefined, storeId: undefined });
+
+// With no server to say so, a sign-in that is kept on the device still ends when it expires.
+if (Date.parse(useSession.getState().account?.expiresAt ?? '') < Date.now()) endSession();

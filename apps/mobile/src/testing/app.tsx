@@ -1,9 +1,11 @@
 import { call } from '@retail-merchant/client';
 import { configure, render } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import { queryClient, useSession } from '@/data';
+import { deviceStorage } from '@/device/storage';
 
 export const serverUrl = process.env.TEST_SERVER_URL;
 
@@ -12,8 +14,13 @@ configure({ asyncUtilTimeout: 60_000 });
 // A real server answers when it will, not inside `act`.
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-// The cache's clean-up timers would keep Jest waiting for minutes.
-queryClient.setQueryDefaults([], { gcTime: Infinity });
+// The cache's clean-up timers would keep Jest waiting for days.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (...timer) => setTimeout(...timer).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 /** A store with one product and one pending order, made through the API. */
 export async function stockedStore() {
@@ -36,6 +43,7 @@ export async function stockedStore() {
 /** The whole app at a URL, signed in if a session is given. */
 export function openApp(initialUrl, session = {}) {
   queryClient.clear();
+  void deviceStorage.removeItem('cache');
   useSession.setState({ chosenServerUrl: serverUrl, ...session }, true);
   // Not the router's `renderRouter`: it turns fake timers on, and a real server needs real ones.
   render(<ExpoRoot context={getMockContext(`${__dirname}/../app`)} location={initialUrl} />);

@@ -1,4 +1,4 @@
-export { paginate, wholeList } from './database/paging';
+export { cursorAfter, paginate, wholeList } from './database/paging';
 export { prepared } from './database/prepared';
 export { containsText, insertRows, upsertRows } from './database/statements';
 export { flag, fromJson, toJson, type Db, type Flag, type Json, type Tables } from './database/tables';

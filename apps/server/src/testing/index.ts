@@ -3,3 +3,4 @@ export * from './server';
 export * from './shop';
 export * from './mail';
 export * from './outside';
+export * from './till';

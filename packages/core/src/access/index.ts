@@ -24,6 +24,7 @@ export const ANY_FLAG = PERMISSIONS;
 export const PRODUCT_READERS = ['catalog', 'stock', 'orders', 'chat', 'promotions', 'reports'] as const;
 export const ORDER_READERS = ['orders', 'returns', 'refunds', 'deliveries'] as const;
 export const CUSTOMER_READERS = ['orders', 'returns', 'chat', 'promotions'] as const;
+export const SALE_REVIEWERS = ['reports', 'refunds'] as const;
 export const COST_READERS = ['catalog', 'reports'] as const;
 
 export function can(member: Rights, access: Access): boolean {

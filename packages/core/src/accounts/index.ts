@@ -9,7 +9,7 @@ const newPassword = z
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 const typedPassword = z.string().max(MAX_PASSWORD_LENGTH);
 
-const signedIn = z.object({ token: z.string(), userId: z.string() });
+const signedIn = z.object({ token: z.string(), userId: z.string(), expiresAt: z.string() });
 export type SignedIn = z.infer<typeof signedIn>;
 
 /** How the list of signed-in devices names this one. */

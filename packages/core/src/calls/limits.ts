@@ -17,6 +17,7 @@ export const LIMITS = {
   messageCharacters: 4_000,
   draftLines: 100,
   periodDays: 1_100,
+  changesPerCall: 1_000,
   pageRows: 200,
   bodyBytes: MEGABYTE,
 } as const;

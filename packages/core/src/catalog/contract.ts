@@ -143,6 +143,17 @@ export const catalogCalls = {
     input: pageInput,
     output: page(z.object({ name: z.string() })),
   }),
+  /** Keeps a device's copy of the catalog current. A variant that is gone comes as archived. */
+  'catalog.changes': query({
+    ...catalogQuery,
+    input: z.object({ after: pageInput.shape.cursor }),
+    output: z.object({
+      variants: z.array(listedVariant),
+      cursor: z.string().nullable(),
+      through: z.int(),
+      hasMore: z.boolean(),
+    }),
+  }),
   'variants.lookup': query({
     ...catalogQuery,
     input: z.object({ code: text('The code', 200) }),

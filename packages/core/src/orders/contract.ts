@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { ORDER_READERS } from '../access/index';
+import { ORDER_READERS, SALE_REVIEWERS } from '../access/index';
 import {
   amount,
   command,
   id,
   instant,
   LIMITS,
+  nothing,
   optionalText,
   page,
   pageInput,
@@ -13,7 +14,8 @@ import {
   text,
   wholeNumber,
 } from '../calls/index';
-import { customer } from '../customers/index';
+import { charged } from './charged';
+import { customer, customerDetails } from '../customers/index';
 import { formatCount } from '../text/index';
 
 export const ORDER_STATUSES = ['pending', 'completed', 'canceled'] as const;
@@ -77,6 +79,7 @@ const orderDetail = order.extend({
   payments: z.array(payment),
   customer: customer.nullable(),
   promotionName: z.string().nullable(),
+  sellerName: z.string().nullable(),
 });
 export type OrderDetail = z.infer<typeof orderDetail>;
 
@@ -102,7 +105,12 @@ export const orderCalls = {
       payments: z.array(z.object({ tender, amountCents: amount('A payment').optional() })).max(20),
       promotionCode,
       customerId: id.nullish(),
+      newCustomer: customerDetails.optional(),
       soldAt: instant.optional(),
+      /** What the till charged. The sale stands on these terms even if the store's have changed since. */
+      charged: charged.optional(),
+      /** Who made the sale, which is not the caller where it was stranded on a device. */
+      sellerId: id.optional(),
       /** The goods are in hand, so count in whatever the ledger lacks and sell. */
       correctCount: z.boolean().default(false),
     }),
@@ -127,6 +135,42 @@ export const orderCalls = {
     input: z.object({ id, tender: tender.default('other'), notPaidYet: z.boolean().default(false) }),
   }),
   'orders.cancel': command({ ...orderCommand, input: z.object({ id, reason: text('The reason', 500) }) }),
+  'orders.toReview': query({
+    ...orderQuery,
+    permission: SALE_REVIEWERS,
+    input: pageInput,
+    output: page(
+      z.object({
+        orderId: z.string(),
+        number: z.int(),
+        totalCents: z.int(),
+        expectedCents: z.int(),
+        soldAt: z.string(),
+        receivedAt: z.string(),
+        sellerName: z.string().nullable(),
+      }),
+    ),
+  }),
+  'orders.markReviewed': command({
+    scope: 'store',
+    permission: SALE_REVIEWERS,
+    queueable: false,
+    input: z.object({ id }),
+    output: nothing,
+  }),
+  /** Logs a queued command that a person is giving up. A sale needs `refunds`. */
+  'queue.discard': command({
+    scope: 'store',
+    permission: 'member',
+    queueable: false,
+    input: z.object({
+      name: text('The call', 60),
+      label: text('The label', 500),
+      input: z.looseObject({}),
+      reason: text('The reason', 500),
+    }),
+    output: nothing,
+  }),
   'orders.get': query({ ...orderQuery, input: z.object({ id }), output: orderDetail }),
   'orders.byCustomer': query({ ...orderQuery, input: pageInput.extend({ customerId: id }), output: page(order) }),
   'orders.byStatus': query({

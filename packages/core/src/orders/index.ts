@@ -1,4 +1,5 @@
 export * from './cart';
+export * from './charged';
 export * from './contract';
 export * from './payments';
 export * from './pricing';

@@ -10,6 +10,7 @@ const homeSummary = z.object({
   orders: z.object({ pending: z.int(), completed: z.int(), canceled: z.int() }).nullable(),
   lowStock: z.int().nullable(),
   recounts: z.int().nullable(),
+  salesToReview: z.int().nullable(),
   openReturns: z.int().nullable(),
   unreadChats: z.int().nullable(),
   hasProducts: z.boolean(),

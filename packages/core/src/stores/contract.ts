@@ -1,15 +1,22 @@
 import { z } from 'zod';
 import { PERMISSIONS } from '../access/index';
-import { command, LIMITS, nothing, optionalText, page, pageInput, query, text, wholeNumber } from '../calls/index';
+import { command, id, LIMITS, nothing, optionalText, page, pageInput, query, text, wholeNumber } from '../calls/index';
 import { isCurrency } from '../money/index';
 import { isTimeZone } from '../time/index';
 
 export const NEW_STORE_SETTINGS = { defaultThreshold: 5, returnWindowDays: 30 };
 
-const taxSettings = z.object({
+const taxPercent = z
+  .number('Enter the rate as a percent.')
+  .min(0, 'A tax rate cannot be negative.')
+  .max(100, 'A tax rate can be at most 100%.')
+  .refine((percent) => Number(percent.toFixed(4)) === percent, 'A tax rate can have at most 4 decimals.');
+const taxRate = z.object({ name: text('The rate’s name', 40), percent: taxPercent });
+
+export const taxSettings = z.object({
   pricesIncludeTax: z.boolean(),
   /** Empty while tax is off. A product has the first rate unless it picks another. */
-  rates: z.array(z.object({ id: z.string(), name: z.string(), percent: z.number() })),
+  rates: z.array(taxRate.extend({ id })).max(20),
 });
 export type TaxSettings = z.infer<typeof taxSettings>;
 
@@ -42,12 +49,6 @@ export type ActingMember = z.infer<typeof actingMember>;
 
 const membership = z.object({ store, member: actingMember });
 export type Membership = z.infer<typeof membership>;
-
-const taxPercent = z
-  .number('Enter the rate as a percent.')
-  .min(0, 'A tax rate cannot be negative.')
-  .max(100, 'A tax rate can be at most 100%.')
-  .refine((percent) => Number(percent.toFixed(4)) === percent, 'A tax rate can have at most 4 decimals.');
 
 const storeProfile = z.object({
   name: text('The store’s name', 120),
@@ -94,7 +95,7 @@ export const storeCalls = {
     queueable: false,
     input: z.object({
       pricesIncludeTax: z.boolean(),
-      rates: z.array(z.object({ name: text('The rate’s name', 40), percent: taxPercent })).max(20),
+      rates: z.array(taxRate).max(20),
     }),
     output: store,
   }),

@@ -37,6 +37,8 @@ const activity = z.object({
   /** What was changed: a variant, an order, a person, a role or the store. */
   subject: z.string(),
   change: z.string(),
+  /** The whole of a discarded command, as JSON. */
+  contents: z.string().nullable(),
   memberName: z.string().nullable(),
   at: z.string(),
 });

@@ -2,7 +2,7 @@ import type { Product } from '@retail-merchant/core/catalog';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useAnswer, useCan, useCommand, useFormat } from '@/data';
+import { useAnswer, useCan, useCommand, useFormat, useQueuedStock } from '@/data';
 import { Button, Halves, ListRow, Loaded, Notice, Page, Row, Screen, Section, Text, toastFailure } from '@/ui';
 import { ProductPicture, StockNote } from './parts';
 import { useDeleteProduct } from './useDeleteProduct';
@@ -36,7 +36,7 @@ function Details({ product: { name, description, photoIds, optionNames, variants
         hint={seesStock ? 'Tap a row for its stock and history.' : undefined}
         rows
       >
-        {variants.map((variant) => (
+        {variants.map(useQueuedStock()).map((variant) => (
           <ListRow
             key={variant.id}
             title={variant.optionValues.join(' / ') || name}

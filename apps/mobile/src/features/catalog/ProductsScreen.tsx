@@ -9,7 +9,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useCan, useFormat, useList } from '@/data';
+import { useCan, useFormat, useList, useQueuedStock } from '@/data';
 import {
   BandContent,
   Button,
@@ -138,7 +138,7 @@ function ProductRow({ product, ...row }: { product: Product; selected: boolean; 
 }
 
 function ProductStock({ product: { variants } }: { product: Product }) {
-  const tracked = variants.filter((variant) => variant.tracked);
+  const tracked = variants.map(useQueuedStock()).filter((variant) => variant.tracked);
   const stock = sumOf(tracked, (variant) => variant.stock);
   const low = tracked.filter(isLow).length;
   if (variants.length > 1 && stock > 0 && low > 0)

@@ -1,11 +1,10 @@
-import { variantsMatching } from '@retail-merchant/core/catalog';
 import { variantName, type ListedVariant } from '@retail-merchant/core/stock';
 import { useIsFocused } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import { callServer, useList } from '@/data';
+import { useMemo, useState } from 'react';
+import { useDeviceCatalog, useIsOnline } from '@/data';
 import { buzz } from '@/device/buzz';
 import { KeyboardScanner } from '@/device/KeyboardScanner';
 import { ask, BandContent, Column, Empty, IconButton, Row, SearchField, toast, toastFailure } from '@/ui';
@@ -18,25 +17,30 @@ async function whichOf(matches: ListedVariant[]) {
   return ask({ title: 'Which one is it?', message: 'These share that barcode.', answers });
 }
 
-const lookUp = async (code: string) => (await callServer('variants.lookup', { code })).items;
+const RESULTS_PER_PAGE = 60;
 
 interface FinderOptions {
   onScanned(variant: ListedVariant): void;
-  /** Lists the whole catalog while nothing is typed. */
-  listsAll?: boolean;
 }
 
 /** Finds a variant by search, by camera or by a keyboard-type scanner. The screen places `bar` and `camera`. */
-export function useVariantFinder({ onScanned, listsAll = false }: FinderOptions) {
+export function useVariantFinder({ onScanned }: FinderOptions) {
   const [search, setSearch] = useState('');
   const [isScanning, setScanning] = useState(false);
   const isFocused = useIsFocused();
   const isSearching = search.trim() !== '';
-  const products = useList('products.list', { search }, { enabled: listsAll || isSearching, keepPrevious: true });
+  const catalog = useDeviceCatalog();
+  const [limit, setLimit] = useState(RESULTS_PER_PAGE);
+  const found = useMemo(
+    () => (catalog.isComplete ? catalog.search(search, limit) : undefined),
+    [catalog, search, limit],
+  );
 
   async function take(code: string, onUnknown: () => void) {
     try {
-      const matches = await lookUp(code);
+      // A product that was added a moment ago may not have arrived yet.
+      if (catalog.lookUp(code).length === 0 && useIsOnline.getState()) await catalog.sync();
+      const matches = catalog.lookUp(code);
       if (matches.length === 0) return onUnknown();
       const variant = await whichOf(matches);
       if (!variant) return;
@@ -85,7 +89,14 @@ export function useVariantFinder({ onScanned, listsAll = false }: FinderOptions)
   return {
     bar,
     camera: isScanning && <ScanPanel onScan={scan} />,
-    results: { ...products, data: products.data?.flatMap((product) => variantsMatching(product, search)) },
+    results: {
+      data: found,
+      error: catalog.failure,
+      isFetching: false,
+      refetch: catalog.sync,
+      loadMore: () => void (found?.length === limit && setLimit(limit + RESULTS_PER_PAGE)),
+      isLoadingMore: false,
+    },
     isSearching,
     scan,
     clearSearch,

@@ -1,11 +1,19 @@
-import type { Customer } from '@retail-merchant/core/customers';
+import type { Customer, CustomerDetails } from '@retail-merchant/core/customers';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { Button, Column, SearchField, Sheet } from '@/ui';
 import { CustomerList } from './CustomerList';
 import { CustomerSheet } from './CustomerSheet';
 
-export function CustomerPicker({ onPick, onClose }: { onPick(customer: Customer): void; onClose(): void }) {
+export function CustomerPicker({
+  onPick,
+  onUnsaved,
+  onClose,
+}: {
+  onPick(customer: Customer): void;
+  onUnsaved?(details: CustomerDetails): void;
+  onClose(): void;
+}) {
   const [search, setSearch] = useState('');
   const [isAdding, setAdding] = useState(false);
   function pick(customer: Customer) {
@@ -17,6 +25,7 @@ export function CustomerPicker({ onPick, onClose }: { onPick(customer: Customer)
       <CustomerSheet
         customer={/\p{L}/u.test(search) ? { name: search } : { phone: search }}
         onSaved={pick}
+        onUnsaved={onUnsaved}
         onClose={onClose}
       />
     );

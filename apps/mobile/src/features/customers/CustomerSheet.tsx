@@ -1,21 +1,29 @@
 import { contract } from '@retail-merchant/core';
-import type { Customer } from '@retail-merchant/core/customers';
-import { useCommand } from '@/data';
+import type { Customer, CustomerDetails } from '@retail-merchant/core/customers';
+import { useCommand, useIsOnline } from '@/data';
 import { Button, FormText, Notice, Sheet, useSavingForm, VERBATIM } from '@/ui';
 
 interface CustomerSheetProps {
   /** With an id it is edited. Without, these are what was typed so far. */
   customer: Partial<Customer>;
   onSaved(customer: Customer): void;
+  /** Where given, it takes the details in place of the server while there is no connection. */
+  onUnsaved?: ((details: CustomerDetails) => void) | undefined;
   onClose(): void;
 }
 
-export function CustomerSheet({ customer: { id, name, phone, email }, onSaved, onClose }: CustomerSheetProps) {
+export function CustomerSheet({
+  customer: { id, name, phone, email },
+  onSaved,
+  onUnsaved,
+  onClose,
+}: CustomerSheetProps) {
   const save = useCommand('customers.save');
   const { control, submit, isSaving, failure } = useSavingForm({
     schema: contract['customers.save'].input,
     initial: { id, name: name ?? '', phone: phone ?? '', email: email ?? '' },
-    save: (details) => save.run(details).then(onSaved),
+    save: async (details) =>
+      onUnsaved && !useIsOnline.getState() ? onUnsaved(details) : onSaved(await save.run(details)),
   });
   return (
     <Sheet

@@ -6,7 +6,7 @@ import {
 } from '@retail-merchant/core/deliveries';
 import { useState } from 'react';
 import { z } from 'zod';
-import { useCommand, useFormat } from '@/data';
+import { useQueuedCommand, useFormat, useWaitingFor } from '@/data';
 import {
   Button,
   Choices,
@@ -19,20 +19,26 @@ import {
   useIsSettled,
   useSavingForm,
 } from '@/ui';
+import { WaitingNotice } from '../offline';
 import { describeSettlement, SETTLEMENTS, settlementInput, type Settlement } from '../payments';
 
 /** The next step as one large button, with Delivered always one tap away. */
-export function Steps({ delivery: { id, status, collectCents } }: { delivery: Delivery }) {
+export function Steps({ delivery }: { delivery: Delivery }) {
+  const { id, orderNumber, collectCents } = delivery;
+  const lastQueued = useWaitingFor(id).at(-1);
+  const status = lastQueued?.name === 'deliveries.advance' ? lastQueued.input.status : delivery.status;
   const { money } = useFormat();
-  const advance = useCommand('deliveries.advance');
+  const advance = useQueuedCommand('deliveries.advance');
   const [settlement, setSettlement] = useState<Settlement>('cash');
   const [isFailing, setFailing] = useState(false);
   const isBusy = !useIsSettled(status) || advance.isRunning;
   const [next] = stepsBetween(status, 'delivered') ?? [];
-  if (!next) return null;
+  if (!next) return <WaitingNotice id={id} />;
 
   const moveTo = (to: DeliveryStatus) =>
-    advance.run({ id, status: to, ...settlementInput(settlement) }).catch(toastFailure);
+    advance
+      .run({ id, status: to, ...settlementInput(settlement) }, `Order #${orderNumber}: ${DELIVERY_STATUS_NAMES[to]}`)
+      .catch(toastFailure);
   const delivered = collectCents > 0 ? `Delivered ${describeSettlement(settlement, money(collectCents))}` : 'Delivered';
   const failed = <Button kind="quietDanger" label="Failed" onPress={() => setFailing(true)} />;
   return (
@@ -53,17 +59,17 @@ export function Steps({ delivery: { id, status, collectCents } }: { delivery: De
           <Button kind="secondary" label={delivered} disabled={isBusy} onPress={() => moveTo('delivered')} />
         </Halves>
       )}
-      {isFailing && <FailureSheet id={id} onClose={() => setFailing(false)} />}
+      {isFailing && <FailureSheet delivery={delivery} onClose={() => setFailing(false)} />}
     </>
   );
 }
 
-function FailureSheet({ id, onClose }: { id: string; onClose(): void }) {
-  const advance = useCommand('deliveries.advance');
+function FailureSheet({ delivery: { id, orderNumber }, onClose }: { delivery: Delivery; onClose(): void }) {
+  const advance = useQueuedCommand('deliveries.advance');
   const { form, control, submit, isSaving, failure } = useSavingForm({
     schema: z.object({ note: z.string().trim().min(1, 'Say why it could not be delivered.') }),
     initial: { note: '' },
-    save: ({ note }) => advance.run({ id, status: 'failed', note }).then(onClose),
+    save: ({ note }) => advance.run({ id, status: 'failed', note }, `Order #${orderNumber}: Failed`).then(onClose),
   });
   return (
     <Sheet

@@ -2,7 +2,7 @@ import { contract } from '@retail-merchant/core';
 import { owedCents, tender, type Order } from '@retail-merchant/core/orders';
 import { useState } from 'react';
 import { z } from 'zod';
-import { requireUnlock, typedAmount, useCan, useCommand, useFormat, useStore } from '@/data';
+import { requireUnlock, typedAmount, useCan, useQueuedCommand, useFormat, useStore } from '@/data';
 import {
   Button,
   Choices,
@@ -23,7 +23,7 @@ export function OrderActions({ order }: { order: Order }) {
   const { money } = useFormat();
   const [sheet, setSheet] = useState<'pay' | 'cancel'>();
   const [settlement, setSettlement] = useState<Settlement>('cash');
-  const complete = useCommand('orders.complete');
+  const complete = useQueuedCommand('orders.complete');
   const owed = owedCents(order);
   const isPending = order.status === 'pending';
   const mayCancel = useCan()('refunds') || order.paidCents === 0;
@@ -31,7 +31,7 @@ export function OrderActions({ order }: { order: Order }) {
 
   const completeOrder = () =>
     complete
-      .run({ id: order.id, ...settlementInput(settlement) })
+      .run({ id: order.id, ...settlementInput(settlement) }, `Complete order #${order.number}`)
       .then(() => toast({ title: `Order #${order.number} is completed` }), toastFailure);
 
   return (
@@ -67,7 +67,7 @@ interface OrderSheetProps {
 
 function PaymentSheet({ order, onClose }: OrderSheetProps) {
   const format = useFormat();
-  const record = useCommand('orders.recordPayment');
+  const record = useQueuedCommand('orders.recordPayment');
   const amountCents = typedAmount(
     useStore().currency,
     contract['orders.recordPayment'].input.shape.amountCents.unwrap(),
@@ -76,7 +76,10 @@ function PaymentSheet({ order, onClose }: OrderSheetProps) {
     schema: z.object({ tender, amountCents }),
     initial: { tender: 'cash', amountCents: format.amountText(owedCents(order)) },
     async save(payment) {
-      await record.run({ id: order.id, ...payment });
+      await record.run(
+        { id: order.id, ...payment },
+        `Payment of ${format.money(payment.amountCents)} for order #${order.number}`,
+      );
       toast({ title: `${format.money(payment.amountCents)} is recorded` });
       onClose();
     },
@@ -105,13 +108,13 @@ const COMMON_REASONS = ['Customer asked', 'Out of stock', 'Not collected'];
 
 function CancelSheet({ order, onClose }: OrderSheetProps) {
   const { money } = useFormat();
-  const cancel = useCommand('orders.cancel');
+  const cancel = useQueuedCommand('orders.cancel');
   const { form, control, submit, isSaving, failure } = useSavingForm({
     schema: contract['orders.cancel'].input,
     initial: { id: order.id, reason: '' },
     async save(request) {
       if (order.paidCents > 0) await requireUnlock('Unlock to give a refund');
-      await cancel.run(request);
+      await cancel.run(request, `Cancel order #${order.number}`);
       toast({ title: `Order #${order.number} is canceled` });
       onClose();
     },

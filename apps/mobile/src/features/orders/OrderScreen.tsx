@@ -2,11 +2,12 @@ import { owedCents, type OrderDetail } from '@retail-merchant/core/orders';
 import { CUSTOMER_READERS } from '@retail-merchant/core/access';
 import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useAnswer, useCan, useFormat } from '@/data';
+import { useAnswer, useCan, useFormat, useIsOnline, useWaitingFor } from '@/data';
 import { Column, Figure, IconButton, List, ListRow, Loaded, Notice, Pill, Row, Screen, Section, Text } from '@/ui';
 import { MessageCustomerButton, OrderUpdates } from '../chat';
 import { ContactRows } from '../customers';
 import { OrderDeliveries } from '../deliveries';
+import { WaitingNotice } from '../offline';
 import { TENDER_NAMES } from '../payments';
 import { Refunds } from '../refunds';
 import { OrderReturns } from '../returns';
@@ -18,11 +19,13 @@ export function OrderScreen({ id }: { id: string }) {
   const answer = useAnswer('orders.get', { id });
   const order = answer.data;
   const can = useCan();
+  const isOnline = useIsOnline();
+  const isWaiting = useWaitingFor(id).length > 0;
   const hasActions = can('orders') && order && (order.status === 'pending' || owedCents(order) > 0);
   return (
     <Screen
       title={order ? `Order #${order.number}` : 'Order'}
-      subtitle={order && `${order.channel === 'online' ? 'Online' : 'In store'} · ${format.dateTime(order.createdAt)}`}
+      subtitle={order && `${order.sellerName ?? 'Online'} · ${format.dateTime(order.createdAt)}`}
       back="/orders"
       actions={
         order?.customerId && (
@@ -38,7 +41,7 @@ export function OrderScreen({ id }: { id: string }) {
           </>
         )
       }
-      footer={hasActions && <OrderActions order={order} />}
+      footer={hasActions && (isWaiting && !isOnline ? <WaitingNotice id={id} /> : <OrderActions order={order} />)}
     >
       <Loaded from={answer}>
         {(loaded) => (

@@ -49,7 +49,7 @@ export function HomeScreen() {
   );
 }
 
-function Dashboard({ orders, lowStock, openReturns, unreadChats, recounts, hasProducts }: HomeSummary) {
+function Dashboard({ orders, lowStock, openReturns, unreadChats, recounts, salesToReview, hasProducts }: HomeSummary) {
   const can = useCan();
   return (
     <Page>
@@ -81,6 +81,16 @@ function Dashboard({ orders, lowStock, openReturns, unreadChats, recounts, hasPr
             />
           )}
           {can('catalog') && <ListRow icon={Plus} title="Add product" onPress={() => router.push('/product/new')} />}
+        </Section>
+      )}
+      {!!salesToReview && (
+        <Section rows>
+          <ListRow
+            icon={ClipboardList}
+            title={`Review ${countOf(salesToReview, 'sale')}`}
+            subtitle="They came late, or were priced otherwise"
+            onPress={() => router.push('/review')}
+          />
         </Section>
       )}
       <AlertPermissionBanner />

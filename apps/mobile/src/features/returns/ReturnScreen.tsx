@@ -4,7 +4,17 @@ import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { z } from 'zod';
-import { fetchDataUrl, requireUnlock, useAnswer, useCan, useCommand, useFormat, useImageSource } from '@/data';
+import {
+  fetchDataUrl,
+  requireUnlock,
+  useAnswer,
+  useCan,
+  useCommand,
+  useFormat,
+  useImageSource,
+  useQueuedCommand,
+  useWaitingFor,
+} from '@/data';
 import { printHtml } from '@/device/print';
 import {
   Button,
@@ -29,6 +39,7 @@ import {
   useIsSettled,
   useSavingForm,
 } from '@/ui';
+import { WaitingNotice } from '../offline';
 import { Refunds } from '../refunds';
 import { STATUS_PILLS } from './parts';
 
@@ -58,7 +69,7 @@ export function ReturnScreen({ id }: { id: string }) {
         item?.status === 'requested' ? (
           <Decision id={id} />
         ) : (
-          isReceivable && <Receive isSettled={isSettled} id={id} damagedVariantIds={damaged} />
+          isReceivable && <Receive isSettled={isSettled} of={item} damagedVariantIds={damaged} />
         )
       }
     >
@@ -192,17 +203,26 @@ function RejectSheet({ id, onClose }: { id: string; onClose(): void }) {
   );
 }
 
-function Receive({ isSettled, ...request }: { isSettled: boolean; id: string; damagedVariantIds: string[] }) {
-  const receive = useCommand('returns.receive');
+function Receive({
+  of: { id, orderNumber },
+  damagedVariantIds,
+  isSettled,
+}: {
+  of: Return;
+  damagedVariantIds: string[];
+  isSettled: boolean;
+}) {
+  const receive = useQueuedCommand('returns.receive');
+  const markReceived = () =>
+    requireUnlock('Unlock to give a refund').then(() =>
+      receive.run({ id, damagedVariantIds }, `Receive the return of order #${orderNumber}`),
+    );
+  if (useWaitingFor(id).length > 0 && !receive.isRunning) return <WaitingNotice id={id} />;
   return (
     <Button
       label="Mark received"
       busy={receive.isRunning || !isSettled}
-      onPress={() =>
-        requireUnlock('Unlock to give a refund')
-          .then(() => receive.run(request))
-          .catch(toastFailure)
-      }
+      onPress={() => markReceived().catch(toastFailure)}
     />
   );
 }

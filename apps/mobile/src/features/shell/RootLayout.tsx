@@ -1,13 +1,17 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
-import { CurrentMembership, queryClient, useMemberships, useSession } from '@/data';
-import { Backdrop, Cover, DialogHost, Loading, ToastHost, useStackOptions, useTypeface } from '@/ui';
+import { CurrentMembership, persistOptions, queryClient, refresh, useMemberships, useSession } from '@/data';
+import { makeInstallable } from '@/device/installable';
+import { Backdrop, Cover, DialogHost, Loading, toast, ToastHost, useStackOptions, useTypeface } from '@/ui';
 import { UnreachableScreen } from '../accounts';
 
 void SplashScreen.preventAutoHideAsync();
+makeInstallable((restart) =>
+  toast({ tone: 'accent', title: 'A new version is ready', body: 'Tap to restart with it', onPress: restart }),
+);
 
 export function RootLayout() {
   const hasTypeface = useTypeface();
@@ -15,14 +19,18 @@ export function RootLayout() {
     if (hasTypeface) SplashScreen.hide();
   }, [hasTypeface]);
   return (
-    <QueryClientProvider client={queryClient}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={() => refresh('everything')}
+    >
       <StatusBar style="light" />
       <Backdrop>
         {hasTypeface && <Entrance />}
         <DialogHost />
         <ToastHost />
       </Backdrop>
-    </QueryClientProvider>
+    </PersistQueryClientProvider>
   );
 }
 

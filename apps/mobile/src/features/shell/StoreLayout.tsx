@@ -1,14 +1,23 @@
 import { Stack } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { use } from 'react';
-import { CurrentMembership, useForgetOnRoleChange, useIsOnline, useLiveUpdates, useMembership } from '@/data';
-import { Column, Notice, Row, ScreenExtras, SideBar, useIsWide, useStackOptions } from '@/ui';
+import {
+  CurrentDevice,
+  CurrentMembership,
+  useForgetOnRoleChange,
+  useAnswer,
+  useCan,
+  useLiveUpdates,
+  useMembership,
+  useOpenDevice,
+} from '@/data';
+import { Column, Row, ScreenExtras, SideBar, useIsWide, useStackOptions } from '@/ui';
 import { ChatButton } from '../chat';
 import { AlertsButton, LiveAlerts } from '../notifications';
+import { ConnectionBanner } from '../offline';
 import { useDestinations } from './destinations';
 
 const EXTRAS = {
-  banner: <OfflineBanner />,
+  banner: <ConnectionBanner />,
   mainActions: (
     <>
       <ChatButton />
@@ -26,28 +35,25 @@ export function StoreLayout() {
 function OpenStore() {
   useLiveUpdates();
   useForgetOnRoleChange();
+  const device = useOpenDevice(useMembership());
+  // The till must have its offers even if it is first opened with no connection.
+  useAnswer('promotions.forTill', {}, { enabled: useCan()('orders') });
   return (
-    <ScreenExtras value={EXTRAS}>
-      <LiveAlerts />
-      <Row grow align="stretch">
-        {useIsWide() && <StoreSideBar />}
-        <Column grow role="main">
-          <Stack screenOptions={useStackOptions()} />
-        </Column>
-      </Row>
-    </ScreenExtras>
+    <CurrentDevice value={device}>
+      <ScreenExtras value={EXTRAS}>
+        <LiveAlerts />
+        <Row grow align="stretch">
+          {useIsWide() && <StoreSideBar />}
+          <Column grow role="main">
+            <Stack screenOptions={useStackOptions()} />
+          </Column>
+        </Row>
+      </ScreenExtras>
+    </CurrentDevice>
   );
 }
 
 function StoreSideBar() {
   const { store, member } = useMembership();
   return <SideBar title={store.name} subtitle={member.name} tabs={useDestinations()} actions={EXTRAS.mainActions} />;
-}
-
-function OfflineBanner() {
-  return (
-    <Notice banner tone="warning" icon={CloudOff}>
-      {!useIsOnline() && 'Offline. What you see may be out of date.'}
-    </Notice>
-  );
 }

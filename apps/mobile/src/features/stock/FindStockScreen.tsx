@@ -7,7 +7,7 @@ import { NoMatch, useVariantFinder, VariantRow } from '../catalog';
 const open = ({ id }: ListedVariant) => router.push(`/stock/${id}`);
 
 export function FindStockScreen() {
-  const finder = useVariantFinder({ onScanned: open, listsAll: true });
+  const finder = useVariantFinder({ onScanned: open });
   return (
     <Screen title="Stock adjust" back="/" band={finder.bar}>
       {finder.camera}

@@ -1,6 +1,6 @@
 import { variantName, type ListedVariant } from '@retail-merchant/core/stock';
 import { useState } from 'react';
-import { useAnswer, useCan, useFormat } from '@/data';
+import { useAnswer, useCan, useDeviceCatalog, useFormat, useQueuedStock } from '@/data';
 import { Button, Headline, Loaded, Notice, Screen, Tabs } from '@/ui';
 import { AdjustFields, useAdjustment } from './adjustment';
 import { History } from './History';
@@ -12,7 +12,9 @@ const VIEWS = [
 
 export function StockScreen({ id }: { id: string }) {
   const found = useAnswer('variants.get', { ids: [id] });
-  const variant = found.data?.items[0];
+  const [onDevice, afterQueued] = [useDeviceCatalog().get(id), useQueuedStock()];
+  // One that is off sale is not on the device.
+  const variant = onDevice ?? found.data?.items.map(afterQueued)[0];
   if (variant) return <VariantStock variant={variant} />;
   return (
     <Screen title="Stock" back="/stock">

@@ -5,9 +5,9 @@ import { tender } from '@retail-merchant/core/orders';
 import { countDifference, variantName, type ListedVariant } from '@retail-merchant/core/stock';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { typedCount, useCan, useCommand, useFormat } from '@/data';
+import { typedCount, useCan, useQueuedCommand, useFormat } from '@/data';
 import { FormChoices, FormText, FormToggle, goBack, Page, Section, toast, useLeaveGuard, useSavingForm } from '@/ui';
-import { TILL_TENDERS, useSale } from '../orders';
+import { describeSold, TILL_TENDERS, useSale } from '../orders';
 
 const REASONS = [
   { value: 'received', label: 'Received', field: 'How many came in' },
@@ -35,7 +35,7 @@ function deltaOf({ reason, units, counted, includesHeld }: Omit<z.output<typeof 
 
 export function useAdjustment(variant: ListedVariant) {
   const format = useFormat();
-  const adjust = useCommand('stock.adjust');
+  const adjust = useQueuedCommand('stock.adjust');
   const sale = useSale();
   const saving = useSavingForm({
     schema,
@@ -52,15 +52,19 @@ export function useAdjustment(variant: ListedVariant) {
       if (reason === 'sale') {
         const order = await sale.sell({ cart: [{ variant, qty: values.units }] }, values.tender);
         if (!order) return;
-        toast({ title: `Sold for ${format.money(order.totalCents)}`, body: `Order #${order.number}` });
+        toast({ title: `Sold for ${format.money(order.totalCents)}`, body: describeSold(order) });
       } else {
         if (variant.stock + delta < 0)
           throw invalid(
             reason === 'count' ? 'That is fewer than are held for orders.' : `Only ${variant.stock} are in stock.`,
             'units',
           );
-        const { stock } = await adjust.run({ variantId: variant.id, delta, reason, note });
-        toast({ title: `Stock is now ${format.count(stock)}`, body: variantName(variant) });
+        const label = `${format.change(delta)} ${variantName(variant)} (${reason})`;
+        const adjusted = await adjust.run({ variantId: variant.id, delta, reason, note }, label);
+        toast({
+          title: `Stock is now ${format.count(adjusted?.stock ?? variant.stock + delta)}`,
+          body: variantName(variant),
+        });
       }
       leave(() => goBack('/stock'));
     },

@@ -19,7 +19,7 @@ export async function draftSession(context: Reading, userId: string, device: str
     .setJti(row.id)
     .setExpirationTime(expiry)
     .sign(signingKey(context));
-  return { row, signedIn: { token, userId } };
+  return { row, signedIn: { token, userId, expiresAt: row.expiresAt } };
 }
 
 export async function saveSession({ db }: Writing, { row, signedIn }: Awaited<ReturnType<typeof draftSession>>) {

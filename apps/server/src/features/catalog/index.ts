@@ -1,5 +1,6 @@
 import type { Feature } from '../../platform/index';
 import { archiveProducts, restoreProducts } from './archive';
+import { listChanges } from './changes';
 import { createProduct } from './create';
 import { getProduct, listCategories, listProducts, lookUpVariants } from './queries';
 import { updateProduct } from './update';
@@ -17,4 +18,5 @@ export const catalog: Feature = [
   listProducts,
   listCategories,
   lookUpVariants,
+  listChanges,
 ];

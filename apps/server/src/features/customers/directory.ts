@@ -106,3 +106,10 @@ export async function findOrCreateCustomer(tx: StoreWriting, details: CustomerDe
   if (contacts.phone === customer.phone && contacts.email === customer.email) return customer;
   return writeCustomer(tx, { ...customer, ...contacts });
 }
+
+/** Someone at the counter, who may give no way to reach them. */
+export function meetCustomer(tx: StoreWriting, details: CustomerDetails): Promise<Customer> {
+  return details.phone || details.email
+    ? findOrCreateCustomer(tx, details)
+    : writeCustomer(tx, newCustomer(tx, details.name));
+}

@@ -1,22 +1,29 @@
-import { conflict } from '@retail-merchant/core';
-import { handle } from '../../platform/index';
-import { loadCustomer } from '../customers/index';
+import { conflict, type ParsedInput } from '@retail-merchant/core';
+import { handle, type StoreWriting } from '../../platform/index';
+import { loadCustomer, meetCustomer } from '../customers/index';
 import { loadVariants } from '../stock/index';
+import { nameOfMember } from '../stores/index';
 import { cancelOrder, completeOrder, payOrder } from './lifecycle';
 import { placeOrder } from './place';
 import { loadOrder, ordersOf, presentOrder, recallOrder } from './records';
+
+async function customerOf(tx: StoreWriting, { customerId, newCustomer }: ParsedInput<'orders.recordSale'>) {
+  if (customerId) return loadCustomer(tx, customerId);
+  return newCustomer ? meetCustomer(tx, newCustomer) : null;
+}
 
 export const recordSale = handle('orders.recordSale', {
   recall: recallOrder,
   async run(tx, sale) {
     const earlier = sale.id && (await ordersOf(tx).where('o.id', '=', sale.id).executeTakeFirst());
     if (earlier) throw conflict('ORDER_EXISTS', `This sale was already recorded, as order #${earlier.number}.`);
+    if (sale.sellerId && sale.sellerId !== tx.member.id) await nameOfMember(tx, sale.sellerId);
     const order = await placeOrder(tx, {
       ...sale,
       channel: 'instore',
       status: 'completed',
       lines: await loadVariants(tx, sale.lines),
-      customer: sale.customerId ? await loadCustomer(tx, sale.customerId) : null,
+      customer: await customerOf(tx, sale),
     });
     return presentOrder(order);
   },

@@ -1,6 +1,7 @@
 import type { Feature } from '../../platform/index';
 import { cancel, complete, createOrder, recordPayment, recordSale } from './commands';
 import { getOrder, listOrders, ordersOfCustomer } from './queries';
+import { listToReview, logDiscarded, markReviewed } from './review';
 
 export { addRefunded, completeOrder, payOrder, takeBack } from './lifecycle';
 export { placeOrder } from './place';
@@ -17,4 +18,7 @@ export const orders: Feature = [
   getOrder,
   listOrders,
   ordersOfCustomer,
+  listToReview,
+  markReviewed,
+  logDiscarded,
 ];

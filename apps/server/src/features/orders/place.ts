@@ -2,22 +2,17 @@ import { conflict, invalid, LIMITS } from '@retail-merchant/core';
 import { groupBy, sumOf } from '@retail-merchant/core/collections';
 import type { Customer } from '@retail-merchant/core/customers';
 import { formatMoney } from '@retail-merchant/core/money';
-import { basketLinesOf, rateOf, settleInFull, type Order, type Tender } from '@retail-merchant/core/orders';
-import { covers, priceWithOffers } from '@retail-merchant/core/promotions';
+import { rateOf, settleInFull, type Charged, type Order, type Tender } from '@retail-merchant/core/orders';
 import { formatCount } from '@retail-merchant/core/text';
 import { localDate } from '@retail-merchant/core/time';
 import { flag, insertRows, newId, toJson, type StoreWriting } from '../../platform/index';
-import { countUse, promotionsFor } from '../promotions/index';
-import { logStockChange, nameOf, requireStock, StockLedger, type ListedVariantRow } from '../stock/index';
+import { countUse } from '../promotions/index';
+import { logStockChange, nameOf, requireStock, StockLedger } from '../stock/index';
 import { changeCounts } from './counts';
 import { insertPayments } from './lifecycle';
 import { settlePoints } from './points';
+import { priceOrder, type Wanted } from './price';
 import type { OrderLineRow, OrderRecord, OrderRow } from './tables';
-
-interface Wanted {
-  variant: ListedVariantRow;
-  qty: number;
-}
 
 export interface NewOrder {
   id?: string | undefined;
@@ -32,6 +27,8 @@ export interface NewOrder {
   address?: string | null | undefined;
   soldAt?: string | undefined;
   correctCount?: boolean;
+  charged?: Charged | undefined;
+  sellerId?: string | undefined;
 }
 
 /** Every order is made here, from the till or from a shopper: priced, checked, and its stock taken. */
@@ -40,15 +37,15 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
   const { id = newId(), status } = request;
   const createdAt = request.soldAt && request.soldAt < now ? request.soldAt : now;
   const wanted = oneLinePerVariant(request.lines);
+  // What a till has charged for is sold, even if it has gone off sale meanwhile.
+  const gone = !request.charged && wanted.find(({ variant }) => !variant.onSale);
+  if (gone) throw conflict('ARCHIVED', `${nameOf(gone.variant)} is no longer on sale.`);
   if (!request.correctCount) requireStock(wanted);
-  if (sumOf(wanted, ({ variant, qty }) => variant.priceCents * qty) > LIMITS.amountCents)
-    throw invalid('This order’s total is too large.', 'lines');
-
-  const promotions = await promotionsFor(tx, request.promotionCode, createdAt);
-  const { promotion, ...priced } = priceWithOffers(
-    { lines: basketLinesOf(wanted), tax: store.tax },
-    { promotions, at: createdAt, hasCustomer: !!request.customer },
-  );
+  const { promotion, review, tax, ...priced } = await priceOrder(tx, wanted, {
+    ...request,
+    at: createdAt,
+    hasCustomer: !!request.customer,
+  });
   const showAmount = (cents: number) => formatMoney(cents, store.currency, 'en');
   const payments = request.payments ? settleInFull(priced.totalCents, request.payments, showAmount) : [];
 
@@ -57,14 +54,14 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
     id,
     number: await changeCounts(tx, { [status]: 1 }),
     customerId: request.customer?.id ?? null,
-    memberId: tx.member?.id ?? null,
+    memberId: request.sellerId ?? tx.member?.id ?? null,
     channel: request.channel,
     status,
     subtotalCents: priced.subtotalCents,
     discountCents: priced.discountCents,
     taxCents: priced.taxCents,
     taxes: toJson(priced.taxes),
-    pricesIncludeTax: flag(store.tax.pricesIncludeTax),
+    pricesIncludeTax: flag(tax.pricesIncludeTax),
     deliveryFeeCents: priced.deliveryFeeCents,
     totalCents: priced.totalCents,
     paidCents: sumOf(payments, (payment) => payment.amountCents),
@@ -94,16 +91,17 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
     unitPriceCents: line.unitPriceCents,
     unitCostCents: variant.costCents,
     discountCents: line.discountCents,
-    taxRateId: rateOf(line, store.tax)?.id ?? null,
+    taxRateId: rateOf(line, tax)?.id ?? null,
     taxCents: line.taxCents,
     totalCents: line.totalCents,
     tracked: variant.tracked,
-    promoted: flag(!!promotion && covers(promotion, line)),
+    promoted: flag(line.promoted),
     returnedQty: 0,
   }));
   await insertRows(db, 'orders', [order]);
   await insertRows(db, 'orderLines', lines);
   await insertPayments(tx, id, payments, createdAt);
+  if (review) await insertRows(db, 'saleReviews', [{ storeId: store.id, orderId: id, ...review }]);
   await takeStock(tx, order, wanted);
 
   const record = { ...order, customerName: request.customer?.name ?? null, lines };
@@ -119,7 +117,6 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
 function oneLinePerVariant(lines: readonly Wanted[]): Wanted[] {
   return [...groupBy(lines, (line) => line.variant)].map(([variant, sameVariant]) => {
     const qty = sumOf(sameVariant, (line) => line.qty);
-    if (!variant.onSale) throw conflict('ARCHIVED', `${nameOf(variant)} is no longer on sale.`);
     if (qty > LIMITS.unitsPerLine) {
       throw invalid(`An order can have at most ${formatCount(LIMITS.unitsPerLine)} of ${variant.sku}.`, 'lines');
     }

@@ -3,6 +3,7 @@ import { groupBy } from '@retail-merchant/core/collections';
 import { handle, paginate, prepared, type StoreReading } from '../../platform/index';
 import { loadCustomer } from '../customers/index';
 import { loadPromotion } from '../promotions/index';
+import { nameOfMember } from '../stores/index';
 import type { OrderRow } from './tables';
 import { loadOrder, ordersOf, presentOrder } from './records';
 
@@ -18,7 +19,13 @@ export const getOrder = handle('orders.get', async (context, { id }) => {
     .execute();
   const customer = order.customerId ? await loadCustomer(context, order.customerId) : null;
   const promotionName = order.promotionId && (await loadPromotion(context, order.promotionId)).name;
-  return { ...presentOrder(order), payments, customer, promotionName };
+  return {
+    ...presentOrder(order),
+    payments,
+    customer,
+    promotionName,
+    sellerName: order.memberId && (await nameOfMember(context, order.memberId)),
+  };
 });
 
 export const linesOf = prepared((db, { storeId, orderIds }: { storeId: string; orderIds: string[] }) =>

@@ -49,6 +49,8 @@ declare module '../../platform/database/tables' {
     orders: OrderRow;
     orderLines: OrderLineRow;
     payments: PaymentRow;
+    /** With what the server would have charged. */
+    saleReviews: { storeId: string; orderId: string; expectedCents: number };
     orderCounts: { storeId: string } & Record<OrderStatus, number>;
   }
 }

@@ -1,4 +1,4 @@
-import { can, ORDER_READERS, PRODUCT_READERS, type Access } from '@retail-merchant/core/access';
+import { can, ORDER_READERS, PRODUCT_READERS, SALE_REVIEWERS, type Access } from '@retail-merchant/core/access';
 import { OPEN_RETURN_STATUSES } from '@retail-merchant/core/returns';
 import { localDate } from '@retail-merchant/core/time';
 import type { Expression, SqlBool } from 'kysely';
@@ -35,6 +35,10 @@ export const homeSummary = handle('home.summary', async (context) => {
     orders,
     lowStock: await ifAllowed(PRODUCT_READERS, () => countLevels(isLowStock)),
     recounts: await ifAllowed('stock', () => countLevels(needsRecount)),
+    salesToReview: await ifAllowed(SALE_REVIEWERS, async () => {
+      const reviews = db.selectFrom('saleReviews').where('storeId', '=', store.id);
+      return (await reviews.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+    }),
     openReturns: await ifAllowed(['returns', 'refunds'], async () => {
       const open = db.selectFrom('returns').where('storeId', '=', store.id).where('status', 'in', OPEN_RETURN_STATUSES);
       return (await open.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;

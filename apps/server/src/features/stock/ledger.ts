@@ -1,9 +1,9 @@
 import { isLow, type MovementReason } from '@retail-merchant/core/stock';
-import { flag, insertRows, upsertRows, type StoreWriting } from '../../platform/index';
+import { flag, insertRows, prepared, upsertRows, type StoreWriting } from '../../platform/index';
 import type { StockLevelRow, StockMovementRow } from './tables';
 
 /** A variant's level as loaded in this transaction. The ledger changes it in place. */
-export type Level = { id: string } & Omit<StockLevelRow, 'storeId' | 'variantId'>;
+export type Level = { id: string } & Omit<StockLevelRow, 'storeId' | 'variantId' | 'changeNumber'>;
 
 interface Movement {
   delta: number;
@@ -91,7 +91,8 @@ export class StockLedger {
     const levels = [...this.changed];
     if (levels.length === 0) return;
     const newlyLow = levels.filter((level) => this.reconsiderAlert(level));
-    const rows = levels.map((level) => rowOf(store.id, level));
+    const [latest] = await latestChange(db, { storeId: store.id });
+    const rows = levels.map((level) => rowOf(store.id, level, (latest?.changeNumber ?? 0) + 1));
     await upsertRows(db, 'stockLevels', rows, { key: ['storeId', 'variantId'], replace: LEVEL_COLUMNS });
     await insertRows(db, 'stockMovements', this.movements);
     announce('stock');
@@ -110,6 +111,15 @@ export class StockLedger {
   }
 }
 
+const latestChange = prepared((db, { storeId }: { storeId: string }) =>
+  db
+    .selectFrom('stockLevels')
+    .select('changeNumber')
+    .where('storeId', '=', storeId)
+    .orderBy('changeNumber', 'desc')
+    .limit(1),
+);
+
 const LEVEL_COLUMNS = [
   'stock',
   'heldForOrders',
@@ -119,10 +129,11 @@ const LEVEL_COLUMNS = [
   'lowAlerted',
   'needsRecount',
   'movementCount',
+  'changeNumber',
 ] as const;
 
-function rowOf(storeId: string, level: Level): StockLevelRow {
+function rowOf(storeId: string, level: Level, changeNumber: number): StockLevelRow {
   const { stock, heldForOrders, lowStockThreshold, tracked, onSale, lowAlerted, needsRecount, movementCount } = level;
   const columns = { stock, heldForOrders, lowStockThreshold, tracked, onSale, lowAlerted, needsRecount, movementCount };
-  return { storeId, variantId: level.id, ...columns };
+  return { storeId, variantId: level.id, ...columns, changeNumber };
 }

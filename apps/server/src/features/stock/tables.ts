@@ -14,6 +14,8 @@ export interface StockLevelRow {
   lowAlerted: Flag;
   needsRecount: Flag;
   movementCount: number;
+  /** The store's count of changes when this variant last changed in any way. Devices catch up by it. */
+  changeNumber: number;
 }
 
 export interface StockMovementRow {

@@ -111,3 +111,9 @@ export const leaveStores = listen('account.deleted', async (accountTx, { userId 
     else await updateStore(tx, { channelKeyHash: null });
   }
 });
+
+/** Former members too. */
+export async function nameOfMember({ db, store }: StoreReading, id: string): Promise<string> {
+  const member = db.selectFrom('members').select('name').where('storeId', '=', store.id).where('id', '=', id);
+  return (await member.executeTakeFirstOrThrow(() => notFound('member'))).name;
+}

@@ -40,6 +40,7 @@ export interface ActivityRow {
   kind: ActivityKind;
   subject: string;
   change: string;
+  contents: string | null;
   memberId: string | null;
   at: string;
 }

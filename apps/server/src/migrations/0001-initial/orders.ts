@@ -91,6 +91,12 @@ export async function orderTables(schema: Schema) {
   );
 
   await schema.table(
+    'saleReviews',
+    { storeId: 'text', orderId: 'text', expectedCents: 'integer' },
+    { key: ['storeId', 'orderId'], references: { orders: 'orderId' } },
+  );
+
+  await schema.table(
     'orderCounts',
     { storeId: 'text', pending: 'integer', completed: 'integer', canceled: 'integer' },
     { key: ['storeId'] },

@@ -14,6 +14,7 @@ export async function stockTables(schema: Schema) {
       lowAlerted: 'integer',
       needsRecount: 'integer',
       movementCount: 'integer',
+      changeNumber: 'integer',
     },
     {
       key: ['storeId', 'variantId'],
@@ -21,6 +22,7 @@ export async function stockTables(schema: Schema) {
       checks: { stockNotNegative: 'stock >= 0', heldNotNegative: '"heldForOrders" >= 0' },
     },
   );
+  await schema.index('stockLevelsByChange', 'stockLevels', ['storeId', 'changeNumber', 'variantId']);
   await schema.index('stockLevelsLow', 'stockLevels', ['storeId', 'variantId'], { where: '"lowAlerted" = 1' });
   await schema.index('stockLevelsToRecount', 'stockLevels', ['storeId', 'variantId'], {
     where: '"needsRecount" = 1 and "onSale" = 1 and tracked = 1',

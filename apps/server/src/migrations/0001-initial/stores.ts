@@ -49,7 +49,16 @@ export async function storeTables(schema: Schema) {
 
   await schema.table(
     'activity',
-    { storeId: 'text', id: 'text', kind: 'text', subject: 'text', change: 'text', memberId: 'text?', at: 'text' },
+    {
+      storeId: 'text',
+      id: 'text',
+      kind: 'text',
+      subject: 'text',
+      change: 'text',
+      contents: 'text?',
+      memberId: 'text?',
+      at: 'text',
+    },
     { key: ['storeId', 'id'] },
   );
   await schema.index('activityByKind', 'activity', ['storeId', 'kind', 'id']);

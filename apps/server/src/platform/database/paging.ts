@@ -22,9 +22,12 @@ export async function paginate<Schema, From extends keyof Schema, Row>(
   }
   const rows = await page.execute();
   if (rows.length <= limit) return wholeList(rows);
-  const last = rows[limit - 1] as Record<string, unknown>;
-  const lastKey = columns.map((column) => last[column.slice(column.indexOf('.') + 1)]);
-  return { items: rows.slice(0, limit), nextCursor: Buffer.from(JSON.stringify(lastKey)).toString('base64url') };
+  return { items: rows.slice(0, limit), nextCursor: cursorAfter(rows[limit - 1], { by }) };
+}
+
+export function cursorAfter(row: unknown, { by }: Ordering): string {
+  const key = Object.keys(by).map((column) => (row as Record<string, unknown>)[column.slice(column.indexOf('.') + 1)]);
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
 }
 
 /** For answers that are short by their nature. */

@@ -8,11 +8,12 @@ import { useEffect, useState } from 'react';
 import { isRefusal, useFormat, useStore } from '@/data';
 import { buzz } from '@/device/buzz';
 import { Button, Figure, Halves, Notice } from '@/ui';
-import { useSale } from '../useSale';
+import { describeSold, useSale } from '../useSale';
 import { TILL_TENDERS } from '../words';
-import { refreshPrices, removeSold, useCart, useExtras } from './cart';
+import { refreshOffer, removeSold, useCart, useExtras } from './cart';
 
-const UNSURE = 'The server cannot be reached, so this sale may not be in. Try again: it will not be made twice.';
+const UNSURE =
+  'A sale with a code needs a connection, and this one may not be in. Try again: it will not be made twice.';
 
 export function Checkout({ onSold }: { onSold(): void }) {
   const { money } = useFormat();
@@ -31,12 +32,12 @@ export function Checkout({ onSold }: { onSold(): void }) {
       if (!order) return;
       buzz();
       removeSold(order.lines);
-      report('success', `Sold for ${money(order.totalCents)} · Order #${order.number}`);
+      report('success', `Sold for ${money(order.totalCents)} · ${describeSold(order)}`);
       onSold();
     } catch (error) {
       if (!isRefusal(error, 'PAYMENT_MISMATCH'))
         return report('danger', error instanceof Unreachable ? UNSURE : (error as Error).message);
-      await refreshPrices().catch(() => undefined);
+      await refreshOffer().catch(() => undefined);
       report('danger', 'A price has changed, so nothing was sold. Check the new total.');
     }
   }

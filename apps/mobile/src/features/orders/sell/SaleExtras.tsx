@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { callServer } from '@/data';
 import { Button, Chip, FilterBar, FormText, Notice, Sheet, useSavingForm, VERBATIM } from '@/ui';
 import { CustomerPicker } from '../../customers';
+import type { Sale } from '../usePricing';
 import { useExtras } from './cart';
 
 /** The customer and the code. They stand with the cart, out of the quick sale's way. */
@@ -14,6 +15,10 @@ export function SaleExtras() {
   const { customer, entered } = useExtras();
   const [sheet, setSheet] = useState<'customer' | 'code'>();
   const close = () => setSheet(undefined);
+  function choose(chosen: Sale['customer']) {
+    useExtras.setState({ customer: chosen });
+    close();
+  }
   return (
     <FilterBar>
       <Chip
@@ -28,9 +33,7 @@ export function SaleExtras() {
         removable={!!entered}
         onPress={() => (entered ? useExtras.setState({ entered: undefined }) : setSheet('code'))}
       />
-      {sheet === 'customer' && (
-        <CustomerPicker onClose={close} onPick={(picked) => useExtras.setState({ customer: picked })} />
-      )}
+      {sheet === 'customer' && <CustomerPicker onClose={close} onPick={choose} onUnsaved={choose} />}
       {sheet === 'code' && (
         <CodeSheet onEntered={(promotion) => useExtras.setState({ entered: promotion })} onClose={close} />
       )}

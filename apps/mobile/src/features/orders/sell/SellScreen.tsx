@@ -3,11 +3,11 @@ import { quantityIn } from '@retail-merchant/core/orders';
 import { variantName, type ListedVariant } from '@retail-merchant/core/stock';
 import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { useState } from 'react';
-import { useCan, useFormat, useList } from '@/data';
+import { useEffect, useState } from 'react';
+import { useCan, useDeviceCatalog, useFormat, useList } from '@/data';
 import { Button, Column, Empty, Footer, Grid, Row, Screen, Tabs, Text, Tile, useIsWide, WithSidePane } from '@/ui';
 import { NoMatch, ProductPicture, StockNote, useVariantFinder } from '../../catalog';
-import { addToCart, useCart } from './cart';
+import { addToCart, followPrices, useCart } from './cart';
 import { CartLines } from './CartLines';
 import { Checkout } from './Checkout';
 import { SaleExtras } from './SaleExtras';
@@ -17,19 +17,23 @@ type PhoneView = 'items' | 'cart';
 export function SellScreen() {
   const isWide = useIsWide();
   const [view, setView] = useState<PhoneView>('items');
+  const catalog = useDeviceCatalog();
   const bestSellers = useList('variants.bestSellers', {});
+  useEffect(() => followPrices(catalog.get), [catalog]);
   const finder = useVariantFinder({
     onScanned(variant) {
       addToCart(variant);
       setView('cart');
     },
   });
+  // The server ranks them. Their prices and stock are the device's own.
+  const ranked = catalog.isComplete ? bestSellers.data?.flatMap(({ id }) => catalog.get(id) ?? []) : bestSellers.data;
   const shown = isWide || finder.isSearching ? 'items' : view;
 
   const items = (
     <Grid
       key={String(finder.isSearching)}
-      from={finder.isSearching ? finder.results : bestSellers}
+      from={finder.isSearching || !ranked?.length ? finder.results : { ...bestSellers, data: ranked }}
       keyOf={(variant) => variant.id}
       tile={(variant) => <ItemTile variant={variant} />}
       empty={finder.isSearching ? <NoMatch /> : <NothingToSell />}

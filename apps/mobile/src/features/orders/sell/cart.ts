@@ -1,7 +1,7 @@
-import { quantityIn, withQuantity, type Cart, type OrderLine } from '@retail-merchant/core/orders';
+import { quantityIn, withQuantity, type Cart, type CartLine } from '@retail-merchant/core/orders';
 import type { ListedVariant } from '@retail-merchant/core/stock';
 import { create } from 'zustand';
-import { callServer, queryClient, useSession } from '@/data';
+import { callServer, useSession } from '@/data';
 import type { Sale } from '../usePricing';
 
 /** Outside React, so that a tap redraws one tile and the total, not the whole grid. */
@@ -22,7 +22,7 @@ export const addToCart = (variant: ListedVariant, units = 1) =>
   change((cart) => withQuantity(cart, variant, quantityIn(cart, variant.id) + units));
 
 /** Takes out what was sold and no more: the next customer's first item may be in already. */
-export function removeSold(sold: readonly OrderLine[]) {
+export function removeSold(sold: readonly { variantId: string; qty: number }[]) {
   clearExtras();
   const soldOf = (variantId: string) => sold.find((line) => line.variantId === variantId)?.qty ?? 0;
   change((cart) =>
@@ -30,14 +30,16 @@ export function removeSold(sold: readonly OrderLine[]) {
   );
 }
 
-export async function refreshPrices() {
-  await queryClient.invalidateQueries();
+export async function refreshOffer() {
   const code = useExtras.getState().entered?.code;
   if (code) useExtras.setState({ entered: (await callServer('promotions.forTill', { code })).items[0] });
-  const { items } = await callServer('variants.get', { ids: useCart.getState().map(({ variant }) => variant.id) });
-  change((cart) =>
-    cart.map(({ variant, qty }) => ({ variant: items.find(({ id }) => id === variant.id) ?? variant, qty })),
-  );
+}
+
+/** Keeps the cart at the catalog's prices, so that what is shown is what the store asks now. */
+export function followPrices(current: (variantId: string) => ListedVariant | undefined) {
+  const isStale = ({ variant }: CartLine) => (current(variant.id) ?? variant).priceCents !== variant.priceCents;
+  if (useCart.getState().some(isStale))
+    change((cart) => cart.map(({ variant, qty }) => ({ variant: current(variant.id) ?? variant, qty })));
 }
 
 useSession.subscribe((session, before) => {
