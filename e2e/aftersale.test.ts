@@ -165,7 +165,7 @@ test('acceptance check 8: the code of a 10% promotion that ended yesterday is re
   await expect(shown(page, 'The end must come after the start.')).toBeVisible();
   await page.getByLabel('Starts date').fill(dayFromToday(-7));
   await button(page, 'Save').click();
-  await expect(row(page, '10% off ')).toContainText('Ended');
+  await expect(row(page, '10% off 10% off on everything')).toContainText('Ended');
 
   await page.goto('/sell');
   await row(page, 'MUG, ').click();

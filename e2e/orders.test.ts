@@ -47,6 +47,7 @@ test('on a wide screen an order opens beside its list, takes a payment, and comp
   await field(page, 'Amount').fill('12,50');
   await button(page, 'Save payment').click();
   await expect(orderRow(page)).toContainText('Part paid');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await page.getByRole('radio', { name: 'Card' }).click();
   await button(page, 'Complete with $17.50 by card').click();
