@@ -11,6 +11,7 @@ import {
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { inListValues, kyselyOver, type Connection, type Engine } from './engine';
+import { keepPlansFresh } from './postgres-plans';
 
 const CHANNEL = 'retail_merchant';
 const POOL_SIZE = 16;
@@ -90,6 +91,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Engine> {
   const pool = new pg.Pool({ connectionString: url, max: POOL_SIZE, types: wholeNumberTypes() });
   const warn = (error: unknown) => log.warn({ err: error }, 'A database connection failed');
   pool.on('error', warn).on('connect', (client) => client.on('error', warn));
+  const plans = keepPlansFresh(pool, (error) => log.warn({ err: error }, 'The tables could not be analyzed'));
   const db = kyselyOver(
     {
       createAdapter: () => new PostgresAdapter(),
@@ -104,12 +106,13 @@ export async function openPostgres(url: string, log: Logger): Promise<Engine> {
     laneOf: (lockKey) => lockKey,
     beginSql: (lockKey) => `begin; ${lockSql(lockKey)}`,
     alsoLock: async (writer, lockKey) => void (await sql.raw(lockSql(lockKey)).execute(writer)),
-    withWriter: (use) => db.connection().execute(use),
+    withWriter: (use) => db.connection().execute(use).finally(plans.noteWrite),
     // Sent outside the command's transaction, where NOTIFY would make every store's commits take turns.
     broadcast: (message) => void pool.query('select pg_notify($1, $2)', [CHANNEL, message]).catch(warn),
     onBroadcast: (listener) => broadcasts.on('message', listener),
     async close() {
       await stopListening();
+      await plans.stop();
       await pool.end();
     },
   };
