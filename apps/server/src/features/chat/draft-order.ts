@@ -1,12 +1,11 @@
 import { invalid, LIMITS } from '@retail-merchant/core';
 import { readWishes, termOf, wordsIn, type DraftLine, type Wish } from '@retail-merchant/core/chat';
-import { indexBy } from '@retail-merchant/core/collections';
-import type { ListedVariant } from '@retail-merchant/core/stock';
+import { memoize } from '@retail-merchant/core/collections';
 import MiniSearch from 'minisearch';
 import { setImmediate } from 'node:timers/promises';
-import { containsText, handle, wholeList, type StoreReading } from '../../platform/index';
+import { containsText, fromJson, handle, wholeList, type StoreReading } from '../../platform/index';
 import { loadCustomer } from '../customers/index';
-import { findVariants, listedVariants, presentListedVariant } from '../stock/index';
+import { findVariants, listedVariants, presentListedVariant, type ListedVariantRow } from '../stock/index';
 
 const PRODUCTS_PER_SEARCH = 40;
 const RECENT_ORDERS = 30;
@@ -63,20 +62,25 @@ async function shortlist({ db, store }: StoreReading, { terms }: Wish) {
   return { variants, isCutShort: found.length >= PRODUCTS_PER_SEARCH };
 }
 
+type Index = MiniSearch<ReturnType<typeof entriesOf>[number]>;
+
+const entriesOf = (variants: ListedVariantRow[]) =>
+  variants
+    .filter((row) => row.onSale)
+    .map((row) => ({
+      id: row.id,
+      sku: row.sku,
+      name: [row.productName, ...fromJson(row.optionValues)].join(' '),
+      row,
+    }));
+
 function match(
+  context: StoreReading,
   wish: Wish,
-  variants: Map<string, ListedVariant>,
+  index: Index,
   boughtBefore: Set<string>,
   isCutShort: boolean,
 ): DraftLine {
-  const index = new MiniSearch({ fields: ['name', 'sku'], tokenize: wordsIn, processTerm: termOf });
-  index.addAll(
-    [...variants.values()].map(({ id, productName, optionValues, sku }) => ({
-      id,
-      sku,
-      name: [productName, ...optionValues].join(' '),
-    })),
-  );
   const isLong = (term: string) => term.length > 3;
   const results = index.search(wish.terms.join(' '), {
     processTerm: (term) => term,
@@ -88,7 +92,7 @@ function match(
   const exact = results.filter((result) => wish.terms.every((term) => result.terms.includes(term)));
   const candidates = (exact.length > 0 ? exact : results)
     .slice(0, CANDIDATES_SHOWN)
-    .flatMap(({ id }) => variants.get(id as string) ?? []);
+    .map(({ row }) => presentListedVariant(context, row as ListedVariantRow));
 
   function doubtOfItem() {
     if (!candidates[0]) return 'Nothing in the catalog is like this.';
@@ -111,20 +115,21 @@ export const draftOrder = handle('chat.draftOrder', async (context, { text, cust
   if (wishes.length > LIMITS.draftLines) throw invalid(`A draft can have at most ${LIMITS.draftLines} lines.`, 'text');
   const bought = await pastPurchases(context, customerId);
   const boughtBefore = new Set(bought.map(({ id }) => id));
+  // Past purchases stand beside every wish, so they are indexed once. A shortlist stays only for its own wish.
+  const index: Index = new MiniSearch({
+    fields: ['name', 'sku'],
+    storeFields: ['row'],
+    tokenize: wordsIn,
+    processTerm: memoize(termOf),
+  });
+  index.addAll(entriesOf(bought));
   const lines: DraftLine[] = [];
   for (const wish of wishes) {
     const { variants, isCutShort } = await shortlist(context, wish);
-    const onSale = [...bought, ...variants]
-      .filter((row) => row.onSale)
-      .map((row) => presentListedVariant(context, row));
-    lines.push(
-      match(
-        wish,
-        indexBy(onSale, ({ id }) => id),
-        boughtBefore,
-        isCutShort,
-      ),
-    );
+    const others = entriesOf(variants.filter(({ id }) => !boughtBefore.has(id)));
+    index.addAll(others);
+    lines.push(match(context, wish, index, boughtBefore, isCutShort));
+    index.removeAll(others);
     // A long list is many scans of the catalog, and sales go on between them.
     await setImmediate();
   }

@@ -5,7 +5,7 @@ import { loadCustomer } from '../customers/index';
 import { loadPromotion } from '../promotions/index';
 import { nameOfMember } from '../stores/index';
 import type { OrderRow } from './tables';
-import { loadOrder, ordersOf, presentOrder } from './records';
+import { loadOrder, ordersOf, presentOrder, presentWithLines } from './records';
 
 export const getOrder = handle('orders.get', async (context, { id }) => {
   const order = await loadOrder(context, id);
@@ -42,7 +42,7 @@ export const linesOf = prepared((db, { storeId, orderIds }: { storeId: string; o
 async function withLines(context: StoreReading, page: Page<OrderRow & { customerName: string | null }>) {
   const lines = await linesOf(context.db, { storeId: context.store.id, orderIds: page.items.map(({ id }) => id) });
   const byOrder = groupBy(lines, (line) => line.orderId);
-  return { ...page, items: page.items.map((order) => presentOrder({ ...order, lines: byOrder.get(order.id) ?? [] })) };
+  return { ...page, items: page.items.map((order) => presentWithLines(order, byOrder.get(order.id) ?? [])) };
 }
 
 export const listOrders = handle('orders.byStatus', async (context, input) => {

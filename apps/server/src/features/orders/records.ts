@@ -30,7 +30,9 @@ function presentLine(line: OrderLine): OrderLine {
   return { variantId, name, sku, qty, unitPriceCents, discountCents, taxCents, totalCents, returnedQty };
 }
 
-export function presentOrder(order: OrderRow & { customerName: string | null; lines: OrderLine[] }): Order {
+export const presentOrder = (order: OrderRecord) => presentWithLines(order, order.lines);
+
+export function presentWithLines(order: OrderRow & { customerName: string | null }, lines: OrderLine[]): Order {
   return {
     id: order.id,
     storeId: order.storeId,
@@ -39,7 +41,7 @@ export function presentOrder(order: OrderRow & { customerName: string | null; li
     customerName: order.customerName,
     channel: order.channel,
     status: order.status,
-    lines: order.lines.map(presentLine),
+    lines: lines.map(presentLine),
     subtotalCents: order.subtotalCents,
     discountCents: order.discountCents,
     taxCents: order.taxCents,
