@@ -9,6 +9,7 @@ const FEATURE_ORDER = [
   'stock',
   'catalog',
   'imports',
+  'stocktake',
   'promotions',
   'orders',
   'refunds',
@@ -19,7 +20,9 @@ const FEATURE_ORDER = [
   'chat',
   'notifications',
   'reports',
+  'exports',
   'shopper',
+  'integrity',
 ];
 
 const FEATURES = '^apps/server/src/features';

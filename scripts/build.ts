@@ -20,13 +20,14 @@ const NOT_SOURCES = [
 ];
 
 const PARTS = {
-  server: { sources: ['apps/server/src/**'], outputs: ['dist/cli.js', 'dist/chunks'], make: bundleServer },
-  web: { sources: ['apps/mobile/**'], outputs: ['dist/web'], make: exportWeb },
+  server: { sources: ['apps/server/src/**'], outputs: ['dist/*.js', 'dist/chunks/*'], make: bundleServer },
+  web: { sources: ['apps/mobile/**'], outputs: ['dist/web/**'], make: exportWeb },
 };
 
 async function bundleServer() {
   await build({
-    entryPoints: ['apps/server/src/cli.ts'],
+    entryPoints: ['apps/server/src/cli.ts', ...(await glob('apps/server/src/**/*.worker.ts'))],
+    entryNames: '[name]',
     outdir: 'dist',
     chunkNames: 'chunks/[name]-[hash]',
     bundle: true,
@@ -34,7 +35,7 @@ async function bundleServer() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    // The package's own dependencies are those that cannot be bundled: native modules, and two large client libraries.
+    // The package's own dependencies are those that cannot be bundled: native modules, threads, and two large client libraries.
     external: [...Object.keys(manifest.dependencies), 'pg-native'],
     banner: {
       js: "#!/usr/bin/env node\nimport { createRequire as makeRequire } from 'node:module';\nconst require = makeRequire(import.meta.url);",
@@ -88,7 +89,7 @@ async function main(wanted: string[]) {
     const [stampFile, stamp] = [`dist/.${name}-stamp`, await fingerprint(sources)];
     if (stamp === (await readFile(stampFile, 'utf8').catch(() => ''))) continue;
     console.error(`Building the ${name === 'web' ? 'web app' : name}…`);
-    for (const stale of [stampFile, ...outputs]) await rm(stale, { recursive: true, force: true });
+    for (const stale of await glob([stampFile, ...outputs], { dot: true })) await rm(stale);
     await make();
     await writeFile(stampFile, stamp);
   }

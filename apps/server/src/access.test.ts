@@ -1,122 +1,15 @@
 import { headersOf } from '@retail-merchant/client';
 import { contract, pathOf } from '@retail-merchant/core';
-import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
+import { CSV, picture, PLAN } from './testing/access/samples';
 import { chargedSale, formWith, openShop, runningPromotion, signUp, useServer } from './testing/index';
 
 // Who may make each call, written from the rules of access and not from the contract.
 // O, M, C and D are the default roles. The input is a good one, so that an allowed call really runs.
-const STORE_CALLS = {
-  'stores.update': ['O', { name: 'Other' }],
-  'stores.rotateChannelKey': ['O'],
-  'stores.setTax': ['O', { pricesIncludeTax: true, rates: [] }],
-  'staff.list': ['O'],
-  'staff.roles': ['O'],
-  'staff.invite': ['O', (has) => ({ email: 'new@example.com', roleId: has.role })],
-  'staff.resendInvite': ['O', (has) => ({ id: has.invited })],
-  'staff.remove': ['O', (has) => ({ id: has.invited })],
-  'staff.setRole': ['O', (has) => ({ id: has.invited, roleId: has.role })],
-  'staff.saveRole': ['O', (has) => ({ id: has.role, name: 'Packer', permissions: [] })],
-  'staff.deleteRole': ['O', (has) => ({ id: has.role })],
-  'activity.list': ['O'],
-  'photos.upload': ['OM', () => formWith(picture)],
-  'photos.get': ['OMC', (has) => ({ id: has.photo })],
-  'customers.list': ['OMC'],
-  'customers.get': ['OMC', (has) => ({ id: has.customer })],
-  'customers.points': ['OMC', (has) => ({ id: has.customer })],
-  'customers.save': ['OMC', (has) => ({ id: has.customer, name: 'Ann' })],
-  'stock.adjust': ['OM', (has) => ({ variantId: has.variant, delta: 1, reason: 'received' })],
-  'stock.movements': ['OM', (has) => ({ variantId: has.variant })],
-  'stock.recountList': ['OM'],
-  'variants.get': ['OMC', (has) => ({ ids: [has.variant] })],
-  'variants.lookup': ['OMC', { code: 'MUG' }],
-  'variants.bestSellers': ['OMC'],
-  'products.create': ['OM', { name: 'Cap', variants: [{ sku: 'CAP', priceCents: 1 }] }],
-  'products.update': [
-    'OM',
-    (has) => ({ id: has.product, name: 'Cup', variants: [{ id: has.variant, sku: 'CUP', priceCents: 1 }] }),
-  ],
-  'products.archive': ['OM', (has) => ({ ids: [has.product] })],
-  'products.restore': ['OM', (has) => ({ ids: [has.product] })],
-  'products.get': ['OMC', (has) => ({ id: has.product })],
-  'products.list': ['OMC'],
-  'products.categories': ['OMC'],
-  'imports.preview': ['OM', () => formWith(CSV)],
-  'imports.commit': ['OM', (has) => ({ id: has.import })],
-  'promotions.create': ['OM', (has) => runningPromotion({ scope: 'products', targetIds: [has.product] })],
-  'promotions.update': ['OM', (has) => runningPromotion({ id: has.promotion })],
-  'promotions.pause': ['OM', (has) => ({ id: has.promotion })],
-  'promotions.end': ['OM', (has) => ({ id: has.promotion })],
-  'promotions.get': ['OM', (has) => ({ id: has.promotion })],
-  'promotions.performance': ['OM', (has) => ({ id: has.promotion })],
-  'promotions.list': ['OMC'],
-  'promotions.forTill': ['OMC'],
-  'orders.recordSale': [
-    'OMC',
-    (has) => ({ lines: [{ variantId: has.variant, qty: 1 }], payments: [{ tender: 'cash' }] }),
-  ],
-  'orders.recordPayment': ['OMC', (has) => ({ id: has.pending, tender: 'cash' })],
-  'orders.complete': ['OMC', (has) => ({ id: has.pending })],
-  'orders.cancel': ['OMC', (has) => ({ id: has.pending, reason: 'No' })],
-  'catalog.changes': ['OMC'],
-  'orders.toReview': ['OM'],
-  'orders.markReviewed': ['OM', async (has) => ({ id: await has.newLateSale() })],
-  'queue.discard': ['OM', { name: 'orders.recordSale', label: 'Sale', input: {}, reason: 'Twice' }],
-  'orders.get': ['OMC', (has) => ({ id: has.pending })],
-  'orders.byStatus': ['OMC', { status: 'pending' }],
-  'orders.byCustomer': ['OMC', (has) => ({ customerId: has.customer })],
-  'refunds.forOrder': ['OMC', (has) => ({ orderId: has.sale })],
-  'refunds.retry': ['OMC', (has) => ({ id: has.refund })],
-  'deliveries.create': ['OM', (has) => ({ ...PLAN, orderId: has.sale })],
-  'deliveries.update': ['OM', (has) => ({ ...PLAN, id: has.delivery })],
-  // The delivery is assigned to the Driver. To the Clerk, in lower case, it does not exist.
-  'deliveries.advance': ['OMcD', (has) => ({ id: has.delivery, status: 'picked_up' })],
-  'deliveries.get': ['OMCD', (has) => ({ id: has.delivery })],
-  'deliveries.mine': ['OMCD'],
-  'deliveries.list': ['OM'],
-  'deliveries.forOrder': ['OMC', (has) => ({ orderId: has.pending })],
-  'deliveries.drivers': ['OM'],
-  'returns.create': [
-    'OMC',
-    (has) => ({ orderId: has.sale, lines: [{ variantId: has.variant, qty: 1 }], reason: 'No' }),
-  ],
-  'returns.approve': ['OM', (has) => ({ id: has.return })],
-  'returns.reject': ['OMC', (has) => ({ id: has.return })],
-  'returns.receive': ['OMC', (has) => ({ id: has.return })],
-  'returns.scan': ['OMC', (has) => ({ qrToken: has.qrToken })],
-  'returns.get': ['OMC', (has) => ({ id: has.return })],
-  'returns.code': ['OMC', (has) => ({ id: has.return })],
-  'returns.photo': ['OMC', (has) => ({ id: has.returnPhoto })],
-  'returns.list': ['OMC'],
-  'returns.forOrder': ['OMC', (has) => ({ orderId: has.sale })],
-  'returns.trends': ['OMC', { from: '2027-01-01', to: '2027-01-31' }],
-  'customers.setConsent': ['OMC', (has) => ({ id: has.customer, acceptsOffers: true })],
-  'orders.create': ['OMC', (has) => ({ customerId: has.customer, lines: [{ variantId: has.variant, qty: 1 }] })],
-  'chat.conversations': ['OMC'],
-  'chat.unread': ['OMC'],
-  'chat.get': ['OMC', (has) => ({ id: has.conversation })],
-  'chat.messages': ['OMC', (has) => ({ conversationId: has.conversation })],
-  'chat.forOrder': ['OMC', (has) => ({ orderId: has.pending })],
-  'chat.open': ['OMC', (has) => ({ customerId: has.customer })],
-  'chat.send': ['OMC', (has) => ({ conversationId: has.conversation, body: 'Hi' })],
-  'chat.markRead': ['OMC', (has) => ({ id: has.conversation })],
-  'chat.savedReplies': ['OMC'],
-  'chat.saveReply': ['OMC', { body: 'Hi' }],
-  'chat.deleteReply': ['OMC', async (has) => ({ id: await has.newReply() })],
-  'chat.draftOrder': ['OMC', (has) => ({ text: 'a mug', customerId: has.customer })],
-  'offers.audience': ['OM'],
-  'offers.send': ['OM', (has) => ({ attachment: { kind: 'promotion', refId: has.promotion } })],
-  'sms.settings': ['O'],
-  'sms.connect': ['O', { accountSid: `AC${'0'.repeat(32)}`, authToken: 'token', from: '+13125550100' }],
-  'sms.disconnect': ['O'],
-  'sms.test': ['O', { to: '+13125550100' }],
-  'notifications.list': ['OMC'],
-  'notifications.unread': ['OMC'],
-  'notifications.markRead': ['OMC', (has) => ({ throughId: has.notification })],
-  'notifications.preferences': ['OMC'],
-  'notifications.setPreferences': ['OMC', { mutedKinds: [] }],
-  'home.summary': ['OMC'],
-};
+const STORE_CALLS = Object.assign(
+  {},
+  ...Object.values(import.meta.glob('./testing/access/*.calls.ts', { eager: true, import: 'default' })),
+);
 
 const SHOPPER = { name: 'Ana', phone: '+13125550142' };
 const CHANNEL_CALLS = {
@@ -153,11 +46,6 @@ const PUBLIC_CALLS = [
   'invitations.get',
 ];
 
-const CSV = 'sku,name,price\nPEN,Pen,1';
-const PLAN = { address: 'Here', windowStart: '2027-01-01T10:00:00Z', windowEnd: '2027-01-01T11:00:00Z' };
-const picture = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'red' } })
-  .png()
-  .toBuffer();
 const server = useServer();
 let people, outsider;
 
@@ -188,6 +76,7 @@ async function furnishedStore() {
   const requested = await shop.call('returns.create', asked);
   const role = await idOf('staff.saveRole', { name: 'Packer', permissions: [] });
   const has = {
+    shop,
     role,
     notification,
     conversation: await idOf('chat.open', { customerId: pending.customerId }),

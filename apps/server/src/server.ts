@@ -39,6 +39,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     services: {
       settings,
       log,
+      longReader: database.longReader,
       files: folderFileStore(path.join(settings.DATA_DIR, 'files')),
       sealer: await loadSealer(settings),
       mailer: createMailer(settings),

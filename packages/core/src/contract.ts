@@ -4,6 +4,10 @@ import { catalogCalls } from './catalog/index';
 import { chatCalls } from './chat/index';
 import { customerCalls } from './customers/index';
 import { deliveryCalls } from './deliveries/index';
+import { tillCalls } from './till/index';
+import { stocktakeCalls } from './stocktake/index';
+import { purchasingCalls } from './purchasing/index';
+import { exportCalls } from './exports/index';
 import { importCalls } from './imports/index';
 import { notificationCalls } from './notifications/index';
 import { orderCalls } from './orders/index';
@@ -26,14 +30,18 @@ export const contract = {
   ...stockCalls,
   ...catalogCalls,
   ...importCalls,
+  ...stocktakeCalls,
   ...promotionCalls,
   ...orderCalls,
   ...refundCalls,
   ...deliveryCalls,
   ...returnCalls,
+  ...tillCalls,
+  ...purchasingCalls,
   ...chatCalls,
   ...notificationCalls,
   ...reportCalls,
+  ...exportCalls,
   ...shopperCalls,
 };
 

@@ -5,6 +5,10 @@ import { catalog } from './catalog/index';
 import { chat, type TwilioOptions } from './chat/index';
 import { customers } from './customers/index';
 import { deliveries } from './deliveries/index';
+import { till } from './till/index';
+import { stocktake } from './stocktake/index';
+import { purchasing } from './purchasing/index';
+import { dataExports } from './exports/index';
 import { imports } from './imports/index';
 import { notifications } from './notifications/index';
 import { orders } from './orders/index';
@@ -35,14 +39,18 @@ export function createFeatures(settings: Settings, outside: OutsideServices): Fe
     stock,
     catalog,
     imports,
+    stocktake,
     promotions,
     orders,
     refunds(outside.refundProvider),
     deliveries,
     returns,
+    till,
+    purchasing,
     chat(outside.twilio),
     notifications(outside.pushTimeoutMs),
     reports,
+    dataExports,
     shopper,
   ];
 }

@@ -66,6 +66,9 @@ export const file = z.custom<FileContent>(
   'Attach a file in the field “file”.',
 );
 
+/** A table for a spreadsheet, with the name to save it under. */
+export const csvFile = z.object({ fileName: z.string(), csv: z.string() });
+
 export const pageInput = z.object({
   limit: z.coerce
     .number<number>()

@@ -16,6 +16,9 @@ export const TOPIC_ACCESS = {
   /** Announced to one person, about the deliveries that are assigned to them. */
   tasks: 'member',
   returns: [...ORDER_READERS, 'reports'],
+  till: ['orders', 'refunds', 'reports'],
+  stocktake: 'stock',
+  purchasing: ['stock', 'reports'],
   chat: 'chat',
   /** Announced on one conversation's own socket. */
   thread: 'chat',

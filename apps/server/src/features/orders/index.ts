@@ -7,7 +7,7 @@ export { addRefunded, completeOrder, payOrder, takeBack } from './lifecycle';
 export { placeOrder } from './place';
 export { linesOf } from './queries';
 export { loadOrder, ordersOf, presentOrder, recallOrder } from './records';
-export type { OrderRecord } from './tables';
+export type { OrderLineRow, OrderRecord, PaymentRow, ReturnedGoodsRow } from './tables';
 
 export const orders: Feature = [
   recordSale,

@@ -1,5 +1,5 @@
 import { conflict } from '@retail-merchant/core';
-import { formatMoney } from '@retail-merchant/core/money';
+import { formatMoney, scaleDown } from '@retail-merchant/core/money';
 import { owedCents, settleReturn, type Tender, type TenderAmount } from '@retail-merchant/core/orders';
 import { localDate } from '@retail-merchant/core/time';
 import { insertRows, newId, upsertRows, type StoreWriting } from '../../platform/index';
@@ -20,13 +20,12 @@ async function updateOrder(tx: StoreWriting, order: OrderRecord, changes: Partia
   return { ...order, ...changes };
 }
 
-export function insertPayments(tx: StoreWriting, orderId: string, payments: readonly TenderAmount[], at: string) {
-  const common = { storeId: tx.store.id, orderId, memberId: tx.member?.id ?? null, at };
-  return insertRows(
-    tx.db,
-    'payments',
-    payments.map((payment) => ({ ...common, id: newId(), ...payment })),
-  );
+export async function insertPayments(tx: StoreWriting, orderId: string, payments: readonly TenderAmount[], at: string) {
+  const paidOn = localDate(at, tx.store.timezone);
+  const common = { storeId: tx.store.id, orderId, memberId: tx.member?.id ?? null, at, paidOn };
+  const rows = payments.map((payment) => ({ ...common, id: newId(), ...payment }));
+  await insertRows(tx.db, 'payments', rows);
+  await tx.emit('order.paid', rows);
 }
 
 /** Without an amount, it is the whole balance. */
@@ -80,6 +79,16 @@ export async function takeBack(
   await upsertRows(tx.db, 'orderLines', changed, { key: ['storeId', 'orderId', 'position'], replace: ['returnedQty'] });
   await updateOrder(tx, order, { creditedCents: order.creditedCents + settlement.creditedCents });
   await settlePoints(tx, order, { ...order, lines });
+  const goods = changed.map(({ storeId, orderId, position, variantId, ...line }) => {
+    const qty = unitsBack.get(variantId) ?? 0;
+    const shareOf = (cents: number) =>
+      scaleDown(cents, line.returnedQty, line.qty) - scaleDown(cents, line.returnedQty - qty, line.qty);
+    const [worthCents, taxCents] = [shareOf(line.totalCents), shareOf(line.taxCents)];
+    const returnedOn = localDate(tx.now, tx.store.timezone);
+    return { storeId, orderId, id: newId(), position, qty, worthCents, taxCents, returnedOn };
+  });
+  await insertRows(tx.db, 'returnedGoods', goods);
+  await tx.emit('order.goodsReturned', { order, goods });
   return settlement;
 }
 

@@ -75,6 +75,7 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
     receivedAt: now,
     completedAt: status === 'completed' ? createdAt : null,
     completedOn: status === 'completed' ? localDate(createdAt, store.timezone) : null,
+    voidedAt: null,
     canceledAt: null,
     cancelReason: null,
   };

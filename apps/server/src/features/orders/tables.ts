@@ -12,6 +12,7 @@ export interface OrderRow extends Omit<Order, 'lines' | 'customerName' | 'paymen
   receivedAt: string;
   /** The store's date at completion, fixed then so that no later setting moves it. */
   completedOn: string | null;
+  voidedAt: string | null;
 }
 
 export interface OrderLineRow extends OrderLine {
@@ -28,7 +29,7 @@ export interface OrderLineRow extends OrderLine {
   promoted: Flag;
 }
 
-interface PaymentRow {
+export interface PaymentRow {
   storeId: string;
   orderId: string;
   id: string;
@@ -36,6 +37,20 @@ interface PaymentRow {
   amountCents: number;
   memberId: string | null;
   at: string;
+  /** The store's date at that instant. */
+  paidOn: string;
+}
+
+/** Units of a line that came back at one time, with their share of what the line cost the shopper and of its tax. */
+export interface ReturnedGoodsRow {
+  storeId: string;
+  orderId: string;
+  id: string;
+  position: number;
+  qty: number;
+  worthCents: number;
+  taxCents: number;
+  returnedOn: string;
 }
 
 /** An order as the features pass it around. */
@@ -49,6 +64,7 @@ declare module '../../platform/database/tables' {
     orders: OrderRow;
     orderLines: OrderLineRow;
     payments: PaymentRow;
+    returnedGoods: ReturnedGoodsRow;
     /** With what the server would have charged. */
     saleReviews: { storeId: string; orderId: string; expectedCents: number };
     orderCounts: { storeId: string } & Record<OrderStatus, number>;
@@ -61,5 +77,9 @@ declare module '../../platform/pipeline/context' {
     /** Follows `order.placed` at once for an in-store sale. */
     'order.completed': OrderRecord & { completedOn: string };
     'order.canceled': OrderRecord;
+    'order.edited': { before: OrderRecord; after: OrderRecord };
+    'order.voided': OrderRecord;
+    'order.paid': PaymentRow[];
+    'order.goodsReturned': { order: OrderRecord; goods: ReturnedGoodsRow[] };
   }
 }

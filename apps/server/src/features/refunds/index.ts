@@ -5,6 +5,7 @@ import { loadRefund, presentRefund, refundsOfOrder, retryRefund, startRefund } f
 import { sendRefund } from './send';
 
 export type { RefundProvider } from './provider';
+export type { RefundRow } from './tables';
 export { retryRefund, startRefund } from './records';
 
 export const refunds = (provider: RefundProvider | undefined): Feature => [

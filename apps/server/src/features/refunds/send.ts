@@ -36,6 +36,6 @@ export const sendRefund = (outsideProvider: RefundProvider | undefined) =>
       const refundedOn = localDate(tx.now, tx.store.timezone);
       await updateRefund(tx, refundId, { status: 'succeeded', failure: null, providerRef: answer.id, refundedOn });
       await addRefunded(tx, await loadOrder(tx, refund.orderId), refund.amountCents);
-      await tx.emit('refund.succeeded', refund);
+      await tx.emit('refund.succeeded', { ...refund, status: 'succeeded', refundedOn });
     });
   });

@@ -22,7 +22,7 @@ declare module '../../platform/database/tables' {
 
 declare module '../../platform/pipeline/context' {
   interface Events {
-    'refund.succeeded': Pick<RefundRow, 'id' | 'orderId' | 'amountCents'>;
+    'refund.succeeded': RefundRow & { refundedOn: string };
   }
   interface Jobs {
     'refund.send': { refundId: string };

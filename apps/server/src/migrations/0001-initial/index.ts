@@ -13,6 +13,9 @@ import { refundTables } from './refunds';
 import { reportTables } from './reports';
 import { returnTables } from './returns';
 import { stockTables } from './stock';
+import { tillTables } from './till';
+import { stocktakeTables } from './stocktake';
+import { purchasingTables } from './purchasing';
 import { storeTables } from './stores';
 
 const parts = [
@@ -28,6 +31,9 @@ const parts = [
   refundTables,
   deliveryTables,
   returnTables,
+  tillTables,
+  stocktakeTables,
+  purchasingTables,
   chatTables,
   notificationTables,
   reportTables,

@@ -29,6 +29,7 @@ export async function orderTables(schema: Schema) {
       receivedAt: 'text',
       completedAt: 'text?',
       completedOn: 'text?',
+      voidedAt: 'text?',
       canceledAt: 'text?',
       cancelReason: 'text?',
     },
@@ -86,6 +87,22 @@ export async function orderTables(schema: Schema) {
       amountCents: 'integer',
       memberId: 'text?',
       at: 'text',
+      paidOn: 'text',
+    },
+    { key: ['storeId', 'orderId', 'id'], references: { orders: 'orderId' } },
+  );
+
+  await schema.table(
+    'returnedGoods',
+    {
+      storeId: 'text',
+      orderId: 'text',
+      id: 'text',
+      position: 'integer',
+      qty: 'integer',
+      worthCents: 'integer',
+      taxCents: 'integer',
+      returnedOn: 'text',
     },
     { key: ['storeId', 'orderId', 'id'], references: { orders: 'orderId' } },
   );

@@ -6,7 +6,10 @@ import type { Engine } from './engine';
 import { Schema, type Migration } from './schema';
 import type { Db } from './tables';
 
-export interface Database extends Pick<Engine, 'reader' | 'alsoLock' | 'broadcast' | 'onBroadcast' | 'close'> {
+export interface Database extends Pick<
+  Engine,
+  'reader' | 'longReader' | 'alsoLock' | 'broadcast' | 'onBroadcast' | 'close'
+> {
   /** Runs `work` in a transaction that holds the lock. It may wait on the database and on nothing else. */
   write<Result>(lockKey: string, work: (db: Db) => Promise<Result>): Promise<Result>;
 }
@@ -24,6 +27,7 @@ export async function openDatabase(settings: Settings, migrations: Migration[], 
   }
   return {
     reader: engine.reader,
+    longReader: engine.longReader,
     alsoLock: engine.alsoLock,
     broadcast: engine.broadcast,
     onBroadcast: engine.onBroadcast,

@@ -15,6 +15,8 @@ export interface Engine {
   name: 'sqlite' | 'postgres';
   /** Sees committed rows only. */
   reader: Db;
+  /** The same, off the main thread, for a read that a sale should not wait behind. */
+  longReader: Db;
   /** Writes that must take turns share a lane. */
   laneOf(lockKey: string): string;
   /** The SQL that opens a transaction holding that lock. */

@@ -103,6 +103,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Engine> {
   return {
     name: 'postgres',
     reader: db,
+    longReader: db,
     laneOf: (lockKey) => lockKey,
     beginSql: (lockKey) => `begin; ${lockSql(lockKey)}`,
     alsoLock: async (writer, lockKey) => void (await sql.raw(lockSql(lockKey)).execute(writer)),

@@ -8,12 +8,11 @@ import {
   type CompiledQuery,
   type QueryResult,
 } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { workerPool } from '../workers';
 import { inListValues, kyselyOver, type Engine } from './engine';
 import { planForLargeStores } from './sqlite-plans';
+import { statementsOn, type Statement } from './sqlite-statements';
 import type { Db } from './tables';
-
-const CACHE_KIB = 32 * 1024;
 
 class Compiler extends SqliteQueryCompiler {
   protected override visitBinaryOperation(node: BinaryOperationNode) {
@@ -26,31 +25,8 @@ class Compiler extends SqliteQueryCompiler {
   }
 }
 
-/** Rows are fetched as arrays: the objects that better-sqlite3 makes are slow to make, to read and to write as JSON. */
-function runnerOf(statement: Sqlite.Statement): (values: unknown[]) => QueryResult<unknown> {
-  if (!statement.reader) return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(values).changes) });
-  const columns = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(columns.map((name) => [name, null]));
-  function rowOf(cells: unknown) {
-    const row: Record<string, unknown> = { ...blank };
-    columns.forEach((name, at) => (row[name] = (cells as unknown[])[at]));
-    return row;
-  }
-  statement.raw();
-  return (values) => ({ rows: statement.all(values).map(rowOf) });
-}
-
-function kyselyOn(sqlite: Sqlite.Database): Db {
-  const runners = new LRUCache<string, ReturnType<typeof runnerOf>>({
-    max: 1000,
-    memoMethod: (sql) => runnerOf(sqlite.prepare(sql)),
-  });
-  const connection = {
-    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
-      const values = parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
-      return runners.memo(sql)(values) as QueryResult<Row>;
-    },
-  };
+function kyselyOn(run: (statement: Statement) => QueryResult<unknown> | Promise<QueryResult<unknown>>): Db {
+  const connection = { executeQuery: async <Row>(query: CompiledQuery) => run(query) as Promise<QueryResult<Row>> };
   return kyselyOver(
     {
       createAdapter: () => new SqliteAdapter(),
@@ -73,13 +49,14 @@ export function openSqlite(file: string): Engine {
   // Savepoints keep their undo pages in a temporary journal, which durability does not depend on.
   writing.pragma('temp_store = MEMORY');
   const reading = new Sqlite(file, { readonly: true });
-  for (const connection of [writing, reading]) connection.pragma(`cache_size = -${CACHE_KIB}`);
+  const threads = workerPool<Statement, QueryResult<unknown>>(import.meta.url, 'sqlite-reader', { workerData: file });
 
-  const writer = kyselyOn(writing);
+  const writer = kyselyOn(statementsOn(writing));
   const broadcasts = new EventEmitter<{ message: [string] }>();
   return {
     name: 'sqlite',
-    reader: kyselyOn(reading),
+    reader: kyselyOn(statementsOn(reading)),
+    longReader: kyselyOn(({ sql, parameters }) => threads.run({ sql, parameters })),
     laneOf: () => 'the one writer',
     beginSql: () => 'begin immediate',
     // The one writer holds every lock.
@@ -89,6 +66,7 @@ export function openSqlite(file: string): Engine {
     broadcast: (message) => broadcasts.emit('message', message),
     onBroadcast: (listener) => broadcasts.on('message', listener),
     async close() {
+      await threads.close();
       reading.close();
       writing.close();
     },

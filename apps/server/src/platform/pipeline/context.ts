@@ -17,6 +17,8 @@ export interface Jobs {}
 
 export interface Services {
   settings: Settings;
+  /** For a read that a sale should not wait behind. It sees committed rows only. */
+  longReader: Db;
   files: FileStore;
   rateLimits: RateLimits;
   mailer: Mailer | null;

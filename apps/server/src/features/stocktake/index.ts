@@ -1,0 +1,3 @@
+import type { Feature } from '../../platform/index';
+
+export const stocktake: Feature = [];
