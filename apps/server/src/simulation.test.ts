@@ -84,8 +84,9 @@ async function simulate(seed, faults = {}) {
   const stood = sales.filter(({ id }) => !needAttention.includes(id));
   const takenCents = sumOf(stood, ({ payments }) => payments[0].amountCents);
   const kept = await server.database.reader
-    .selectFrom('dailySales')
+    .selectFrom('dailyTotals')
     .selectAll()
+    .where('split', '=', 'channel')
     .where('storeId', '=', shop.store.id)
     .execute();
   expect([sumOf(recorded, (order) => order.paidCents), sumOf(kept, (day) => day.revenueCents)], 'money').toEqual([

@@ -7,6 +7,6 @@ export type * from './pipeline/context';
 export { requireAccess } from './pipeline/gate';
 export { answeredOnce, handle, job, listen, socket, webhook, type Feature, type Recall } from './pipeline/feature';
 export { StartError, type Settings } from './settings';
-export { csvAnswer, Figure, money, toCsv, type Cell } from './csv';
+export { csvAnswer, money, toCsv, type Cell } from './csv';
 export { workerPool, type Refused } from './workers';
 export type { Mailer } from './mail';

@@ -1,6 +1,7 @@
 import { addDays, localDate, monthOf } from '@retail-merchant/core/time';
 import { handle, wholeList } from '../../platform/index';
 import { findVariants, listedVariants, presentListedVariant } from '../stock/index';
+import { leadersOfMonth } from './top-variants';
 
 const GRID_SIZE = 48;
 
@@ -9,20 +10,13 @@ export const bestSellers = handle('variants.bestSellers', async (context) => {
   const thisMonth = monthOf(localDate(now, store.timezone));
   const lastMonth = monthOf(addDays(`${thisMonth}-01`, -1));
 
-  // Each month's leaders come straight off an index, where a true two-month sum would read every variant sold.
+  // Only each month's leaders are added up, which is near enough for a grid.
   const unitsByVariant = new Map<string, number>();
-  for (const month of [thisMonth, lastMonth]) {
-    const leaders = await db
-      .selectFrom('monthlyVariantSales')
-      .select(['variantId', 'units'])
-      .where('storeId', '=', store.id)
-      .where('month', '=', month)
-      .orderBy('units', 'desc')
-      .limit(GRID_SIZE)
-      .execute();
-    for (const { variantId, units } of leaders)
-      unitsByVariant.set(variantId, units + (unitsByVariant.get(variantId) ?? 0));
-  }
+  const months = await Promise.all(
+    [thisMonth, lastMonth].map((month) => leadersOfMonth(context, month, 'units', GRID_SIZE)),
+  );
+  for (const { variantId, figure } of months.flat())
+    unitsByVariant.set(variantId, figure + (unitsByVariant.get(variantId) ?? 0));
   const unitsOf = ({ id }: { id: string }) => unitsByVariant.get(id) ?? 0;
   const sellers = [...(await findVariants(context, 'id', [...unitsByVariant.keys()])).values()]
     .filter((variant) => variant.onSale)

@@ -5,6 +5,7 @@ import type { Expression, SqlBool } from 'kysely';
 import { handle } from '../../platform/index';
 import { countUnreadChats } from '../chat/index';
 import { isLowStock, needsRecount } from '../stock/index';
+import { soldIn } from './product';
 
 export const homeSummary = handle('home.summary', async (context) => {
   const { db, store, member, now } = context;
@@ -17,9 +18,10 @@ export const homeSummary = handle('home.summary', async (context) => {
   }
 
   const today = await ifAllowed('reports', async () => {
-    const sales = db.selectFrom('dailySales').select(['revenueCents', 'orderCount']).where('storeId', '=', store.id);
-    const row = await sales.where('date', '=', localDate(now, store.timezone)).executeTakeFirst();
-    return row ?? { revenueCents: 0, orderCount: 0 };
+    const totals = db.selectFrom('dailyTotals').select(['count', 'revenueCents']).where('storeId', '=', store.id);
+    return soldIn(
+      await totals.where('date', '=', localDate(now, store.timezone)).where('split', '=', 'channel').execute(),
+    );
   });
   const orders = await ifAllowed([...ORDER_READERS, 'reports'], async () => {
     const counts = db.selectFrom('orderCounts').select(['pending', 'completed', 'canceled']);
@@ -31,7 +33,7 @@ export const homeSummary = handle('home.summary', async (context) => {
 
   return {
     salesTodayCents: today?.revenueCents ?? null,
-    salesTodayCount: today?.orderCount ?? null,
+    salesTodayCount: today?.units ?? null,
     orders,
     lowStock: await ifAllowed(PRODUCT_READERS, () => countLevels(isLowStock)),
     recounts: await ifAllowed('stock', () => countLevels(needsRecount)),

@@ -12,6 +12,8 @@ import {
 } from '@retail-merchant/core/time';
 import { handle, type StoreReading } from '../../platform/index';
 import { loadPromotion } from '../promotions/index';
+import { salesOfProducts, soldIn } from './product';
+import { splitsOf } from './sales';
 
 const LONGEST_SPAN_DAYS = 90;
 
@@ -24,29 +26,12 @@ function spanOf({ store, now }: StoreReading, { startsAt, endsAt }: Promotion): 
 }
 
 /** All completed sales of the items that it covers, with the promotion or without. */
-async function coveredSales({ db, store }: StoreReading, { scope, targetIds }: Promotion, period: Period) {
-  const covered =
-    scope === 'products'
-      ? await db
-          .selectFrom('dailyVariantSales')
-          .select(['units', 'revenueCents'])
-          .where('storeId', '=', store.id)
-          .where('date', 'in', datesOf(period))
-          .where('productId', 'in', targetIds)
-          .execute()
-      : (
-          await db
-            .selectFrom('dailyCategorySales')
-            .selectAll()
-            .where('storeId', '=', store.id)
-            .where('date', 'in', datesOf(period))
-            .execute()
-        ).filter(({ category }) => scope === 'all' || targetIds.some((target) => fold(target) === fold(category)));
-  return {
-    ...period,
-    units: sumOf(covered, (each) => each.units),
-    revenueCents: sumOf(covered, (each) => each.revenueCents),
-  };
+async function coveredSales(context: StoreReading, { scope, targetIds }: Promotion, period: Period) {
+  if (scope === 'products') return { ...period, ...soldIn(await salesOfProducts(context, targetIds, period)) };
+  const categories = (await splitsOf(context, period))('category');
+  const isCovered = (category: string) =>
+    scope === 'all' || targetIds.some((target) => fold(target) === fold(category));
+  return { ...period, ...soldIn(categories.filter(({ name }) => isCovered(name))) };
 }
 
 export const promotionPerformance = handle('promotions.performance', async (context, { id }) => {

@@ -1,35 +1,26 @@
-import { groupBy, sumOf } from '@retail-merchant/core/collections';
-import { monthOf } from '@retail-merchant/core/time';
-import { listen, upsertRows } from '../../platform/index';
+import { listen, upsertRows, type Feature, type StoreWriting } from '../../platform/index';
+import {
+  entriesOfPayments,
+  entriesOfRefund,
+  entriesOfReturn,
+  entriesOfSale,
+  KEPT,
+  mergeRows,
+  type Entries,
+  type KeptTable,
+} from './entries';
 
-const add = ['units', 'revenueCents'] as const;
+async function keep({ db }: StoreWriting, entries: Entries) {
+  for (const table of Object.keys(entries) as KeptTable[]) {
+    const rows = [...mergeRows(table, entries[table] ?? []).values()];
+    await upsertRows(db, table, rows, KEPT[table] as never);
+  }
+}
 
-/** Kept in the sale's own transaction, so they are never behind and reports need not read the orders. */
-export const keepTotals = listen(
-  'order.completed',
-  async ({ db }, { storeId, completedOn: date, totalCents, lines }) => {
-    const day = { storeId, date, revenueCents: totalCents, orderCount: 1 };
-    await upsertRows(db, 'dailySales', [day], { key: ['storeId', 'date'], add: ['revenueCents', 'orderCount'] });
-
-    const totalOf = (sold: typeof lines) => ({
-      storeId,
-      units: sumOf(sold, (line) => line.qty),
-      revenueCents: sumOf(sold, (line) => line.totalCents),
-    });
-    const byMonth = lines.map((line) => ({ ...totalOf([line]), month: monthOf(date), variantId: line.variantId }));
-    await upsertRows(db, 'monthlyVariantSales', byMonth, { key: ['storeId', 'month', 'variantId'], add });
-    const byDay = lines.map((line) => ({
-      ...totalOf([line]),
-      date,
-      productId: line.productId,
-      variantId: line.variantId,
-    }));
-    await upsertRows(db, 'dailyVariantSales', byDay, { key: ['storeId', 'date', 'productId', 'variantId'], add });
-    const byCategory = [...groupBy(lines, (line) => line.category)].map(([category, sold]) => ({
-      ...totalOf(sold),
-      date,
-      category,
-    }));
-    await upsertRows(db, 'dailyCategorySales', byCategory, { key: ['storeId', 'date', 'category'], add });
-  },
-);
+/** Kept in each event's own transaction, so they are never behind and reports need not read the orders. */
+export const keepTotals: Feature = [
+  listen('order.completed', (tx, order) => keep(tx, entriesOfSale(order, order.completedOn))),
+  listen('order.paid', (tx, payments) => keep(tx, entriesOfPayments(payments))),
+  listen('order.goodsReturned', (tx, { order, goods }) => keep(tx, entriesOfReturn(order, goods))),
+  listen('refund.succeeded', (tx, refund) => keep(tx, entriesOfRefund(refund, refund.refundedOn))),
+];

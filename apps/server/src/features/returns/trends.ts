@@ -15,6 +15,7 @@ export const trends = handle('returns.trends', async (context, { from, to }) => 
     .where('r.createdOn', '>=', from)
     .where('r.createdOn', '<=', to)
     .where('r.status', '!=', 'rejected')
+    .where('o.voidedAt', 'is', null)
     .execute();
 
   const lines = await loadVariants(
@@ -31,7 +32,7 @@ export const trends = handle('returns.trends', async (context, { from, to }) => 
     .slice(0, SHOWN);
   const sold = await context.db
     .selectFrom('dailyVariantSales')
-    .select(({ fn }) => ['productId', fn.sum<number>('units').as('units')])
+    .select(({ fn }) => ['productId', fn.sum<number>('count').as('units')])
     .where('storeId', '=', context.store.id)
     .where(
       'productId',

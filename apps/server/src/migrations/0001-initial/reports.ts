@@ -1,25 +1,39 @@
 import type { Schema } from '../../platform/database/schema';
 
+const SOLD = { count: 'integer', revenueCents: 'integer' } as const;
+const MARGIN = { costedCents: 'integer', costCents: 'integer' } as const;
+
 export async function reportTables(schema: Schema) {
   await schema.table(
-    'dailySales',
-    { storeId: 'text', date: 'text', revenueCents: 'integer', orderCount: 'integer' },
-    { key: ['storeId', 'date'] },
+    'dailyTotals',
+    {
+      storeId: 'text',
+      date: 'text',
+      split: 'text',
+      name: 'text',
+      ...SOLD,
+      ...MARGIN,
+      discountCents: 'integer',
+      taxCents: 'integer',
+    },
+    { key: ['storeId', 'date', 'split', 'name'] },
   );
-  await schema.table(
-    'monthlyVariantSales',
-    { storeId: 'text', month: 'text', variantId: 'text', units: 'integer', revenueCents: 'integer' },
-    { key: ['storeId', 'month', 'variantId'] },
-  );
-  await schema.index('monthlyVariantSalesByUnits', 'monthlyVariantSales', ['storeId', 'month', 'units']);
   await schema.table(
     'dailyVariantSales',
-    { storeId: 'text', productId: 'text', date: 'text', variantId: 'text', units: 'integer', revenueCents: 'integer' },
+    {
+      storeId: 'text',
+      date: 'text',
+      productId: 'text',
+      variantId: 'text',
+      ...SOLD,
+      ...MARGIN,
+      returnedUnits: 'integer',
+    },
     { key: ['storeId', 'date', 'productId', 'variantId'] },
   );
   await schema.table(
-    'dailyCategorySales',
-    { storeId: 'text', date: 'text', category: 'text', units: 'integer', revenueCents: 'integer' },
-    { key: ['storeId', 'date', 'category'] },
+    'monthlyVariantSales',
+    { storeId: 'text', month: 'text', productId: 'text', variantId: 'text', ...SOLD },
+    { key: ['storeId', 'month', 'productId', 'variantId'] },
   );
 }
