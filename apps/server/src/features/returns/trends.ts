@@ -15,6 +15,7 @@ export const trends = handle('returns.trends', async (context, { from, to }) => 
     .where('r.createdOn', '>=', from)
     .where('r.createdOn', '<=', to)
     .where('r.status', '!=', 'rejected')
+    .innerJoin('orders as o', (join) => join.onRef('o.storeId', '=', 'r.storeId').onRef('o.id', '=', 'r.orderId'))
     .where('o.voidedAt', 'is', null)
     .execute();
 
