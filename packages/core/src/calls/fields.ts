@@ -85,3 +85,6 @@ export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
+
+/** For the server's own use of a list, as in an export. No caller can ask for it. */
+export const EVERY_ROW: PageInput = { limit: Number.MAX_SAFE_INTEGER - 1 };

@@ -58,7 +58,7 @@ describe('with SMTP', () => {
       { email: 'kim@example.com', roleId: await shop.roleIdOf('Clerk') },
       { commandId: 'one' },
     );
-    const jobs = () => server.database.reader.selectFrom('jobs').selectAll().execute();
+    const jobs = () => server.database.reader.selectFrom('jobs').selectAll().where('attempts', '>', 0).execute();
     await expect.poll(jobs).toMatchObject([{ lastError: expect.stringContaining('Try later') }]);
     const stored = JSON.stringify([
       await jobs(),

@@ -1,3 +1,4 @@
+import { EVERY_ROW } from '@retail-merchant/core';
 import type { Headline, Margin, SalesReport, SalesTable } from '@retail-merchant/core/reports';
 import { localDate } from '@retail-merchant/core/time';
 import { csvAnswer, handle, money, type Cell, type Feature } from '../../platform/index';
@@ -9,7 +10,6 @@ import { rankVariants } from './top-variants';
 type Amount = (cents: number | null) => Cell;
 type Table = (report: Omit<SalesReport, 'topVariants'>, amount: Amount) => Cell[][];
 
-const EVERY_ROW = { limit: Number.MAX_SAFE_INTEGER - 1 };
 const MARGIN_HEADER = ['Sales with a known cost', 'Cost', 'Margin'];
 const marginCells = (margin: Margin, amount: Amount) =>
   [margin?.salesCents, margin?.costCents, margin?.marginCents].map((cents) => amount(cents ?? null));

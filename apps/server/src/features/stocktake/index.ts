@@ -1,3 +1,5 @@
 import type { Feature } from '../../platform/index';
+import { commands } from './commands';
+import { queries } from './queries';
 
-export const stocktake: Feature = [];
+export const stocktake: Feature = [...commands, ...queries];

@@ -8,6 +8,12 @@ import { checkCountry } from './settings';
 import { NOT_INVITED, personOf } from './staff';
 import type { StoreRow } from './tables';
 
+declare module '../../platform/pipeline/context' {
+  interface Events {
+    'store.created': Record<string, never>;
+  }
+}
+
 /** Being invited to work in a shop is no licence to open another on its closed server. */
 async function mayOpenStore({ db, services }: Reading, userId: string) {
   if (services.settings.SIGN_UP === 'open') return true;
@@ -46,5 +52,6 @@ export const createStore = handle('stores.create', async (tx, input) => {
   const owner = { storeId: store.id, id: newId(), roleId, ...(await personOf(tx, tx.user.id)), ...NOT_INVITED };
   await insertRows(tx.db, 'members', [{ ...owner, status: 'active', createdAt: tx.now }]);
   tx.announce('access');
+  await (await tx.enterStore(store.id)).emit('store.created', {});
   return presentStore(store);
 });
