@@ -1,29 +1,9 @@
 import { headersOf } from '@retail-merchant/client';
 import { contract, pathOf } from '@retail-merchant/core';
 import { beforeAll, expect, test } from 'vitest';
-import { CSV, picture, PLAN } from './testing/access/samples';
-import { chargedSale, formWith, openShop, runningPromotion, signUp, useServer } from './testing/index';
+import { CHANNEL_CALLS, forStore, furnishedStore, STORE_CALLS } from './testing/access/store';
+import { openShop, signUp, useServer } from './testing/index';
 
-// Who may make each call, written from the rules of access and not from the contract.
-// O, M, C and D are the default roles. The input is a good one, so that an allowed call really runs.
-const STORE_CALLS = Object.assign(
-  {},
-  ...Object.values(import.meta.glob('./testing/access/*.calls.ts', { eager: true, import: 'default' })),
-);
-
-const SHOPPER = { name: 'Ana', phone: '+13125550142' };
-const CHANNEL_CALLS = {
-  'shopper.order': () => ({ customer: SHOPPER, lines: [{ sku: 'MUG', qty: 1 }] }),
-  'shopper.message': () => ({ customer: SHOPPER, body: 'Hi' }),
-  'shopper.consent': () => ({ customer: SHOPPER, acceptsOffers: true }),
-  'shopper.updates': () => ({}),
-  'shopper.catalog': () => ({}),
-  'shopper.photo': (has) => ({ id: has.photo }),
-  'shopper.return': (has) => ({ orderId: has.sale, customer: SHOPPER, lines: [{ sku: 'MUG', qty: 1 }], reason: 'No' }),
-  'shopper.uploadReturnPhoto': () => formWith(picture),
-  'shopper.returnCode': (has) => ({ id: has.return }),
-  'shopper.returnPhoto': (has) => ({ id: has.returnPhoto }),
-};
 const PERSONAL_CALLS = [
   'auth.signOut',
   'account.get',
@@ -54,52 +34,6 @@ beforeAll(async () => {
   outsider = await openShop(server);
 });
 
-function forStore(storeId, input) {
-  if (!(input instanceof FormData)) return { storeId, ...input };
-  input.set('storeId', storeId);
-  return input;
-}
-
-/** A store with one of everything, and a member of each kind. */
-async function furnishedStore() {
-  const shop = await openShop(server, {}, people[0]);
-  const [M, C, D, removed] = await Promise.all(
-    ['Manager', 'Clerk', 'Driver', 'Owner'].map((role, at) => shop.addMember(role, people[at + 1])),
-  );
-  await shop.call('staff.remove', { id: removed.id });
-  const idOf = async (name, input) => (await shop.call(name, input)).id;
-  const mug = await shop.addItem('MUG', { stock: 99 });
-  const pending = await shop.shopperOrders([[mug, 1]]);
-  const notification = (await shop.call('notifications.unread', {})).newest.id;
-  const sale = await shop.sell([[mug, 9]], { customerId: pending.customerId });
-  const asked = { orderId: sale.id, lines: [{ variantId: mug.id, qty: 1 }], reason: 'No' };
-  const requested = await shop.call('returns.create', asked);
-  const role = await idOf('staff.saveRole', { name: 'Packer', permissions: [] });
-  const has = {
-    shop,
-    role,
-    notification,
-    conversation: await idOf('chat.open', { customerId: pending.customerId }),
-    newLateSale: () => idOf('orders.recordSale', chargedSale([[mug, 1]], { soldAt: '2026-01-01T00:00:00Z' }).input),
-    newReply: () => idOf('chat.saveReply', { body: 'Hi' }),
-    variant: mug.id,
-    product: mug.productId,
-    pending: pending.id,
-    customer: pending.customerId,
-    sale: sale.id,
-    return: requested.id,
-    qrToken: requested.qrToken,
-    refund: (await shop.call('returns.create', { ...asked, finish: true })).refundId,
-    invited: await idOf('staff.invite', { email: 'invited@example.com', roleId: role }),
-    photo: await idOf('photos.upload', formWith(picture)),
-    returnPhoto: (await shop.channel.call('shopper.uploadReturnPhoto', forStore(shop.store.id, formWith(picture)))).id,
-    import: await idOf('imports.preview', formWith(CSV)),
-    promotion: await idOf('promotions.create', runningPromotion({ code: 'TEN' })),
-    delivery: await idOf('deliveries.create', { ...PLAN, orderId: pending.id, driverMemberId: D.id }),
-  };
-  return { shop, has, removed, members: { D, C, M, O: shop } };
-}
-
 /** Plain HTTP, since some calls answer with a file. A 409 has passed the door too: a rule of the shop stopped it. */
 async function statusOf(caller, name, input = {}) {
   const isForm = input instanceof FormData;
@@ -119,7 +53,7 @@ test('every call in the contract is in these tables', () => {
 });
 
 test.each(Object.entries(STORE_CALLS))('%s', async (name, [allowed, input = {}]) => {
-  const { shop, has, removed, members } = await furnishedStore();
+  const { shop, has, removed, members } = await furnishedStore(server, people);
   const takesIds = typeof input === 'function' && input.length > 0;
   const status = async (caller) => statusOf(caller, name, typeof input === 'function' ? await input(has) : input);
   const storeId = shop.store.id;
@@ -140,7 +74,7 @@ test.each(Object.entries(STORE_CALLS))('%s', async (name, [allowed, input = {}])
 });
 
 test.each(Object.entries(CHANNEL_CALLS))('%s', async (name, input) => {
-  const { shop, has } = await furnishedStore();
+  const { shop, has } = await furnishedStore(server, people);
   const status = (caller, { store } = shop) => statusOf(caller, name, forStore(store.id, input(has)));
   expect([await status({}), await status(shop), await status(outsider.channel), await status(shop.channel)]).toEqual([
     401, 401, 401, 200,
