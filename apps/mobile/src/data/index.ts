@@ -11,3 +11,4 @@ export * from './chat-transport';
 export * from './handover';
 export * from './offline';
 export * from './persistence';
+export * from './spreadsheets';

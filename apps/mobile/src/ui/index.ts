@@ -4,6 +4,7 @@ export * from './Choices';
 export * from './Copyable';
 export * from './DateField';
 export * from './dialogs';
+export * from './ExportButton';
 export * from './fonts';
 export * from './form';
 export * from './Grid';

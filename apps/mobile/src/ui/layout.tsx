@@ -52,17 +52,24 @@ interface SectionProps {
   title?: string;
   /** A line under the title. */
   hint?: string;
+  /** A button at the end of the title's line. */
+  action?: ReactNode;
   /** For rows, which bring their own padding and rules. */
   rows?: boolean;
   children: ReactNode;
 }
 
 /** A ruled sheet on the ground, with its title above it. */
-export function Section({ title, hint, rows, children }: SectionProps) {
+export function Section({ title, hint, action, rows, children }: SectionProps) {
   const styles = useStyles();
   return (
     <Column gap={2}>
-      {title !== undefined && <Heading>{title}</Heading>}
+      {title !== undefined && (
+        <Row justify="space-between" gap={2}>
+          <Heading>{title}</Heading>
+          {!!action && <View style={styles.action}>{action}</View>}
+        </Row>
+      )}
       {hint !== undefined && (
         <Text type="caption" ink="muted">
           {hint}
@@ -109,6 +116,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS,
     overflow: 'hidden',
   },
+  // A full-size target that does not make the title's line taller.
+  action: { marginVertical: -space(3) },
   padded: { padding: space(4), gap: space(4) },
   // Hides the last row's rule under the sheet's own edge.
   rows: { marginBottom: -1 },

@@ -1,5 +1,6 @@
 import type { Product } from '@retail-merchant/core/catalog';
 import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useAnswer, useCan, useCommand, useFormat, useQueuedStock } from '@/data';
@@ -17,9 +18,14 @@ export function ProductScreen({ id }: { id: string }) {
   );
 }
 
-function Details({ product: { name, description, photoIds, optionNames, variants, archived } }: { product: Product }) {
+function Details({
+  product: { id, name, description, photoIds, optionNames, variants, archived },
+}: {
+  product: Product;
+}) {
   const { money } = useFormat();
-  const seesStock = useCan()(['stock', 'catalog', 'reports']);
+  const can = useCan();
+  const seesStock = can(['stock', 'catalog', 'reports']);
   return (
     <Page>
       <Notice tone="warning">{archived && 'This product is deleted, so it is off sale.'}</Notice>
@@ -49,6 +55,11 @@ function Details({ product: { name, description, photoIds, optionNames, variants
           />
         ))}
       </Section>
+      {can('reports') && (
+        <Section rows>
+          <ListRow icon={ChartColumn} title="Sales report" onPress={() => router.push(`/product/${id}/report`)} />
+        </Section>
+      )}
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { SUGGESTION_READERS } from '@retail-merchant/core/purchasing';
 import type { HomeSummary } from '@retail-merchant/core/reports';
 import { countOf } from '@retail-merchant/core/text';
 import { router, type Href } from 'expo-router';
@@ -7,6 +8,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
@@ -39,7 +41,7 @@ export function HomeScreen() {
       label="Sales today"
       value={format.money(salesTodayCents)}
       note={countOf(salesTodayCount ?? 0, 'order')}
-      onPress={() => router.navigate('/orders?status=completed')}
+      onPress={() => router.push('/reports')}
     />
   );
   return (
@@ -51,6 +53,9 @@ export function HomeScreen() {
 
 function Dashboard({ orders, lowStock, openReturns, unreadChats, recounts, salesToReview, hasProducts }: HomeSummary) {
   const can = useCan();
+  const seesSuggestions = can(SUGGESTION_READERS);
+  const suggestions = useAnswer('suggestions.count', {}, { enabled: seesSuggestions });
+  const toReorder = seesSuggestions ? (suggestions.data?.toReorder ?? 0) : null;
   return (
     <Page>
       {!hasProducts && can('catalog') && <FirstProduct />}
@@ -63,9 +68,15 @@ function Dashboard({ orders, lowStock, openReturns, unreadChats, recounts, sales
         ]}
       />
       <Tiles
-        title="To look after"
+        title="Stock"
         tiles={[
           { label: 'Low stock', count: lowStock, icon: TrendingDown, href: '/products?show=low', tone: 'warning' },
+          { label: 'To reorder', count: toReorder, icon: Lightbulb, href: '/suggestions', tone: 'warning' },
+        ]}
+      />
+      <Tiles
+        title="Customers"
+        tiles={[
           { label: 'Open returns', count: openReturns, icon: Undo2, href: '/returns', tone: 'warning' },
           { label: 'Unread chats', count: unreadChats, icon: MessageCircle, href: '/chat', tone: 'accent' },
         ]}

@@ -1,2 +1,3 @@
+export { QuantityStepper } from './QuantityStepper';
 export { ScanPanel } from './ScanPanel';
 export { useScannerAwareField } from './useScannerAwareField';

@@ -1,17 +1,22 @@
 import { ANY_FLAG, CUSTOMER_READERS, type Access } from '@retail-merchant/core/access';
+import { SUGGESTION_READERS } from '@retail-merchant/core/purchasing';
 import { router, type Href } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Contact from 'lucide-react-native/icons/contact';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Route from 'lucide-react-native/icons/route';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Boxes from 'lucide-react-native/icons/boxes';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileUp from 'lucide-react-native/icons/file-up';
 import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useCan, useMembership } from '@/data';
 import { ListRow, Page, Screen, Section, type IconShape } from '@/ui';
 import { SignOutButton } from '../accounts';
@@ -27,6 +32,13 @@ interface Entry {
 
 const MENU: Record<string, Entry[]> = {
   Selling: [
+    {
+      title: 'Reports',
+      subtitle: 'Sales, best sellers, tax and stock value',
+      icon: ChartColumn,
+      href: '/reports',
+      access: 'reports',
+    },
     {
       title: 'Deliveries',
       subtitle: 'Who takes what, and when',
@@ -58,6 +70,27 @@ const MENU: Record<string, Entry[]> = {
     },
   ],
   Stock: [
+    {
+      title: 'Suggestions',
+      subtitle: 'What to reorder, and what is overstocked',
+      icon: Lightbulb,
+      href: '/suggestions',
+      access: SUGGESTION_READERS,
+    },
+    {
+      title: 'Purchase orders',
+      subtitle: 'Order from suppliers, and receive',
+      icon: Warehouse,
+      href: '/purchases',
+      access: 'stock',
+    },
+    {
+      title: 'Stocktake',
+      subtitle: 'Count all or part of the shop',
+      icon: ClipboardCheck,
+      href: '/stocktakes',
+      access: 'stock',
+    },
     {
       title: 'Stock adjust',
       subtitle: 'Deliveries in, damage and counts',

@@ -14,7 +14,13 @@ const TABS: { label: string; icon: IconShape; href: string; access: Access; owns
   { label: 'Home', icon: House, href: '/', access: ANY_FLAG, owns: /^\/(alerts)?$/ },
   { label: 'Orders', icon: ReceiptText, href: '/orders', access: ORDER_READERS, owns: /^\/order/ },
   { label: 'Sell', icon: ShoppingBasket, href: '/sell', access: 'orders', owns: /^\/sell/ },
-  { label: 'Products', icon: Tag, href: '/products', access: PRODUCT_READERS, owns: /^\/(product|import|stock)/ },
+  {
+    label: 'Products',
+    icon: Tag,
+    href: '/products',
+    access: PRODUCT_READERS,
+    owns: /^\/(product|import|stock(?!take))/,
+  },
   { label: 'More', icon: Menu, href: '/more', access: 'member', owns: /^\// },
 ];
 

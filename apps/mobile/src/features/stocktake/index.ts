@@ -1,0 +1,1 @@
+export { StartStocktake } from './StartStocktake';
