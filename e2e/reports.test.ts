@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { button, expect, field, openAs, shown, tab, test } from './support';
+import { button, expect, field, openAs, scanWithKeyboard, shown, tab, test } from './support';
 
 const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -11,15 +11,7 @@ async function download(page, name) {
   return (await readFile(await (await started).path(), 'utf8')).trim().split('\r\n');
 }
 
-async function scan(page, code) {
-  await expect(field(page, 'Search name, SKU or barcode')).toBeVisible();
-  await page.evaluate(
-    (keys) => {
-      for (const key of keys) document.body.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
-    },
-    [...code, 'Enter'],
-  );
-}
+const search = (page) => page.getByLabel('Search name, SKU or barcode').filter({ visible: true });
 
 test('reports follow sales live, compare periods, and export text as text', async ({ page, shop }) => {
   const mug = await shop.addItem('=MUG', { priceCents: 500, costCents: 200, stock: 50 });
@@ -53,7 +45,7 @@ test('reports follow sales live, compare periods, and export text as text', asyn
   await expect(shown(page, '$575.00').first()).toBeVisible();
 });
 
-test('acceptance 11: three sales of two, with no stock left, suggest a reorder of 3', async ({ page, shop }) => {
+test('acceptance check 11: three sales of two, with no stock left, suggest a reorder of 3', async ({ page, shop }) => {
   const mug = await shop.addItem('MUG', { stock: 6 });
   await shop.addItem('NEW');
   for (const days of [1, 9, 20]) await shop.sell([[mug, 2]], { soldAt: daysAgo(days) });
@@ -87,7 +79,7 @@ test('a suggestion becomes an order, which is received in parts by scanning', as
   await button(page, 'Draft purchase orders').click();
 
   await button(page, 'Edit').click();
-  await field(page, 'Search name, SKU or barcode').fill('lam');
+  await search(page).fill('lam');
   await page.getByRole('button', { name: /^LAMP/ }).click();
   await button(page, 'One more LAMP').click();
   await button(page, 'Save draft').click();
@@ -96,8 +88,9 @@ test('a suggestion becomes an order, which is received in parts by scanning', as
   expect(await download(page, 'Export the order as CSV')).toEqual(['SKU,Name,Quantity', 'LAMP,LAMP,2', 'MUG,MUG,4']);
 
   await button(page, 'Receive goods').click();
+  await expect(shown(page, 'MUG · 4 to come')).toBeVisible();
   for (const units of [1, 2, 3]) {
-    await scan(page, '4006381333931');
+    await scanWithKeyboard(page, '4006381333931');
     await expect(button(page, `Receive ${units}`)).toBeVisible();
   }
   await button(page, 'Receive 3').click();
@@ -115,7 +108,7 @@ test('a stocktake is paused, resumed and applied, and a sale made meanwhile stan
   await button(page, 'Start a stocktake').click();
   await button(page, 'Start counting').click();
   await expect(tab(page, 'To count (3)')).toBeVisible();
-  for (let scans = 0; scans < 4; scans++) await scan(page, '4006381333931');
+  for (let scans = 0; scans < 4; scans++) await scanWithKeyboard(page, '4006381333931');
   await expect(shown(page, '4 × MUG')).toBeVisible();
 
   await page.goto('/stocktakes');

@@ -1,19 +1,7 @@
-import { barcode, button, expect, field, openAs, shown, tab, test } from './support';
+import { barcode, button, expect, field, openAs, scanWithKeyboard, shown, tab, test } from './support';
 
 const EAN = '4006381333931';
 const tile = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, `) });
-
-/** A scanner sends its keys at once. `keyboard.type` waits for the page after each, and on a busy machine reads as a person. */
-async function scanWithKeyboard(page, code) {
-  const browser = await page.context().newCDPSession(page);
-  const keys = [
-    ...[...code].map((key) => ({ key, text: key })),
-    { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
-  ];
-  await Promise.all(
-    keys.flatMap((key) => ['keyDown', 'keyUp'].map((type) => browser.send('Input.dispatchKeyEvent', { type, ...key }))),
-  );
-}
 
 test('acceptance check 4: selling 2 of a stock of 6 with threshold 5 leaves 4, and one low-stock alert arrives', async ({
   page,

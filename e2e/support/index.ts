@@ -30,6 +30,18 @@ export async function pickFiles(page: Page, name, files) {
   await (await chooser).setFiles(files);
 }
 
+/** A scanner sends its keys at once. `keyboard.type` waits for the page after each, and on a busy machine reads as a person. */
+export async function scanWithKeyboard(page, code) {
+  const browser = await page.context().newCDPSession(page);
+  const keys = [
+    ...[...code].map((key) => ({ key, text: key })),
+    { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
+  ];
+  await Promise.all(
+    keys.flatMap((key) => ['keyDown', 'keyUp'].map((type) => browser.send('Input.dispatchKeyEvent', { type, ...key }))),
+  );
+}
+
 interface Fixtures {
   shop: Shop;
   /** Opens a page in a browser whose camera shows these scenes. */
