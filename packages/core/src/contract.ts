@@ -13,6 +13,7 @@ import { notificationCalls } from './notifications/index';
 import { orderCalls } from './orders/index';
 import { photoCalls } from './photos/index';
 import { promotionCalls } from './promotions/index';
+import { receiptCalls } from './receipts/index';
 import { refundCalls } from './refunds/index';
 import { reportCalls } from './reports/index';
 import { returnCalls } from './returns/index';
@@ -37,6 +38,7 @@ export const contract = {
   ...deliveryCalls,
   ...returnCalls,
   ...tillCalls,
+  ...receiptCalls,
   ...purchasingCalls,
   ...chatCalls,
   ...notificationCalls,

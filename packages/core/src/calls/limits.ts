@@ -2,6 +2,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
   orderLines: 2_000,
+  customItems: 20,
   unitsPerLine: 100_000,
   stockUnits: 1_000_000_000,
   /** Leaves room to add up thousands of the largest amounts and stay an exact JavaScript integer. */

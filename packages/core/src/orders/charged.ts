@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amount, id, LIMITS } from '../calls/index';
 import { taxSettings } from '../stores/index';
-import { priceBasket } from './pricing';
+import { priceBasket, type DiscountTerms } from './pricing';
 
 /**
  * The terms on which a till charged a sale, which may be out of date by the time it reaches the server. They are terms
@@ -22,11 +22,12 @@ export type Charged = z.infer<typeof charged>;
 export function priceAsCharged<Line extends Charged['lines'][number] & { qty: number }>(
   lines: readonly Line[],
   terms: Charged,
+  ownDiscount?: DiscountTerms | null,
 ) {
   const chargedLines = new Map(terms.lines.map((line) => [line.variantId, line]));
   return priceBasket({
     lines: lines.map((line) => ({ ...line, ...chargedLines.get(line.variantId) })),
     tax: terms.tax,
-    discount: terms.promotion ? { ...terms.promotion, covers: (line) => line.promoted } : undefined,
+    discount: ownDiscount ?? (terms.promotion && { ...terms.promotion, covers: (line: Line) => line.promoted }),
   });
 }

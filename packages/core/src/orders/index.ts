@@ -3,3 +3,6 @@ export * from './charged';
 export * from './contract';
 export * from './payments';
 export * from './pricing';
+export * from './custom-items';
+export * from './change';
+export * from './points';

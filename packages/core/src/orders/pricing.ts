@@ -9,17 +9,21 @@ export interface BasketLine {
   taxRateId: string | null;
 }
 
-export interface Discount<Line> {
+export interface DiscountTerms {
   kind: 'percent' | 'fixed';
   /** A whole percent, or minor units. */
   value: number;
-  covers: (line: Line) => boolean;
+}
+
+export interface Discount<Line> extends DiscountTerms {
+  /** Left out, it covers every line. */
+  covers?: (line: Line) => boolean;
 }
 
 export interface Basket<Line> {
   lines: readonly Line[];
   tax: TaxSettings;
-  discount?: Discount<Line>;
+  discount?: Discount<Line> | null | undefined;
   deliveryFeeCents?: number;
 }
 
@@ -53,7 +57,7 @@ export function priceBasket<Line extends BasketLine>(basket: Basket<Line>): Pric
     const subtotalCents = line.unitPriceCents * line.qty;
     return { ...line, subtotalCents, discountCents: 0, taxCents: 0, totalCents: subtotalCents };
   });
-  if (discount) applyDiscount(lines.filter(discount.covers), discount);
+  if (discount) applyDiscount(discount.covers ? lines.filter(discount.covers) : lines, discount);
 
   const taxes = tax.rates.flatMap(({ id: rateId, name, percent }): TaxCharge[] => {
     const taxed = lines.filter((line) => rateOf(line, tax)?.id === rateId);
@@ -75,7 +79,7 @@ export function rateOf(line: Pick<BasketLine, 'taxRateId'>, { rates }: TaxSettin
   return rates.find((rate) => rate.id === line.taxRateId) ?? rates[0];
 }
 
-function applyDiscount(lines: LinePrice[], { kind, value }: Pick<Discount<never>, 'kind' | 'value'>) {
+function applyDiscount(lines: LinePrice[], { kind, value }: DiscountTerms) {
   const coveredCents = sumOf(lines, (line) => line.totalCents);
   const offeredCents = kind === 'percent' ? scaleHalfUp(coveredCents, value, 100) : value;
   spread(Math.min(offeredCents, coveredCents), lines, (line, shareCents) => {

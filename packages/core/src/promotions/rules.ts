@@ -1,7 +1,7 @@
 import { conflict } from '../calls/index';
 import { sumOf } from '../collections/index';
 import { decimalsOf } from '../money/index';
-import { priceBasket, type Basket, type BasketLine, type PricedBasket } from '../orders/pricing';
+import { priceBasket, type Basket, type BasketLine, type DiscountTerms, type PricedBasket } from '../orders/pricing';
 import { fold } from '../text/index';
 import type { Promotion } from './contract';
 
@@ -43,6 +43,11 @@ export function covers({ scope, targetIds }: Terms, line: PromotableLine): boole
   return scope === 'all' || targetIds.some((category) => fold(category) === fold(line.category));
 }
 
+export const discountOf = ({ type, value }: Terms): DiscountTerms => ({
+  kind: type === 'fixed' ? 'fixed' : 'percent',
+  value: type === 'loyalty' ? 0 : value,
+});
+
 /** For each whole unit of the currency. */
 export const pointsFor = (spentCents: number, pointsPerUnit: number, currency: string) =>
   Math.floor(spentCents / 10 ** decimalsOf(currency)) * pointsPerUnit;
@@ -57,22 +62,22 @@ export interface Offers {
 /**
  * Prices a basket with its one promotion. An entered code wins, and is refused with the reason if it cannot apply.
  * Otherwise the discount that saves most applies, and failing that the loyalty promotion that earns most.
+ * A basket that has a discount of its own takes no promotion.
  */
 export function priceWithOffers<Line extends PromotableLine>(
-  basket: Omit<Basket<Line>, 'discount'>,
+  basket: Basket<Line>,
   { promotions, at, hasCustomer }: Offers,
 ): PricedBasket<Line> & { promotion: Terms | null } {
   let best = { ...priceBasket(basket), promotion: null as Terms | null, pointsWorth: 0 };
-  for (const promotion of promotions) {
-    const { type, value, code } = promotion;
+  for (const promotion of basket.discount ? [] : promotions) {
+    const { type, code } = promotion;
     const isCovered = (line: Line) => covers(promotion, line);
     if (code) requireUsable(promotion, basket.lines.some(isCovered), at, hasCustomer);
     else if (statusAt(promotion, at) !== 'active' || (type === 'loyalty' && !hasCustomer)) continue;
 
-    const kind = type === 'fixed' ? 'fixed' : 'percent';
     const priced = priceBasket({
       ...basket,
-      discount: type === 'loyalty' ? undefined : { kind, value, covers: isCovered },
+      discount: type === 'loyalty' ? undefined : { ...discountOf(promotion), covers: isCovered },
     });
     const pointsWorth =
       (promotion.pointsPerUnit ?? 0) * sumOf(priced.lines.filter(isCovered), (line) => line.totalCents);

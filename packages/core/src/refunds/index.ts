@@ -3,19 +3,31 @@ import { ORDER_READERS } from '../access/index';
 import { command, id, page, query } from '../calls/index';
 import { sumOf } from '../collections/index';
 import { allocate } from '../money/index';
-import { tender, TENDERS, type TenderAmount } from '../orders/index';
+import { tender, TENDERS, totalOf, type TenderAmount } from '../orders/index';
+
+const tenderAmounts = z.array(z.object({ tender, amountCents: z.int() }));
 
 export const refund = z.object({
   id: z.string(),
   orderId: z.string(),
+  /** Counts from 1 for each order. */
+  number: z.int(),
   amountCents: z.int(),
-  /** What to hand back, and by which tender. */
-  tenders: z.array(z.object({ tender, amountCents: z.int() })),
+  tenders: tenderAmounts,
+  /** The part of `tenders` that paid for the new sale of an exchange. */
+  exchanged: tenderAmounts,
+  goods: z.array(z.object({ variantId: z.string(), qty: z.int(), worthCents: z.int(), taxCents: z.int() })),
   status: z.enum(['pending', 'succeeded', 'failed']),
   failure: z.string().nullable(),
   createdAt: z.string(),
 });
 export type Refund = z.infer<typeof refund>;
+
+/** What the shopper gets, and by which tender. */
+export const handedBack = ({ tenders, exchanged }: Pick<Refund, 'tenders' | 'exchanged'>): TenderAmount[] =>
+  tenders
+    .map((share) => ({ ...share, amountCents: share.amountCents - totalOf(exchanged, share.tender) }))
+    .filter((share) => share.amountCents > 0);
 
 /** Spreads a refund over what each tender has paid and not yet got back, so none gets more than it paid. */
 export function splitRefund(
@@ -23,9 +35,7 @@ export function splitRefund(
   paid: readonly TenderAmount[],
   refunded: readonly TenderAmount[],
 ): TenderAmount[] {
-  const totalBy = (amounts: readonly TenderAmount[], wanted: string) =>
-    sumOf(amounts, (one) => (one.tender === wanted ? one.amountCents : 0));
-  const refundable = TENDERS.map((each) => totalBy(paid, each) - totalBy(refunded, each));
+  const refundable = TENDERS.map((each) => totalOf(paid, each) - totalOf(refunded, each));
   if (amountCents > sumOf(refundable, (cents) => cents)) throw new RangeError('A refund cannot exceed what was paid');
   const shares = allocate(amountCents, refundable);
   return TENDERS.map((each, at) => ({ tender: each, amountCents: shares[at] ?? 0 })).filter(

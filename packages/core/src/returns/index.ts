@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ORDER_READERS } from '../access/index';
 import { command, file, id, LIMITS, optionalText, page, pageInput, period, query, text } from '../calls/index';
-import { lineQuantity, orderLines } from '../orders/index';
+import { counterSale, order, variantLines } from '../orders/index';
 import { photoRequest } from '../photos/index';
 
 export const RETURN_STATUSES = ['requested', 'approved', 'rejected', 'received', 'refunded'] as const;
@@ -28,6 +28,8 @@ export const orderReturn = z.object({
   /** The part of the goods' worth that went to what was still owed for the order. */
   creditedCents: z.int(),
   refundId: z.string().nullable(),
+  /** The sale that the goods were exchanged for. */
+  exchangeOrderId: z.string().nullable(),
   rejection: z.string().nullable(),
   createdAt: z.string(),
   receivedAt: z.string().nullable(),
@@ -38,6 +40,9 @@ export const returnReason = text('The reason', 500);
 export const returnPhotoIds = z.array(id).max(LIMITS.photosPerProduct).default([]);
 const damagedVariantIds = z.array(id).max(LIMITS.orderLines).default([]);
 
+const walkInReturn = z.object({ orderId: id, lines: variantLines, reason: returnReason, damagedVariantIds });
+export type WalkInReturn = z.output<typeof walkInReturn>;
+
 const RETURN_HANDLERS = ['returns', 'refunds'] as const;
 const returnQuery = { scope: 'store', permission: RETURN_HANDLERS, topics: ['returns'] } as const;
 const returnCommand = { scope: 'store', permission: 'returns', queueable: false, output: orderReturn } as const;
@@ -46,14 +51,10 @@ export const returnCalls = {
   /** A walk-in return. With `finish`, which needs `refunds` too, it is approved and received in the same step. */
   'returns.create': command({
     ...returnCommand,
-    input: z.object({
-      orderId: id,
-      lines: orderLines(z.object({ variantId: id, qty: lineQuantity })),
-      reason: returnReason,
-      finish: z.boolean().default(false),
-      damagedVariantIds,
-    }),
+    input: walkInReturn.extend({ finish: z.boolean().default(false) }),
   }),
+  /** A return and a sale in one step, whose `payments` come to the difference. It needs `orders` and `refunds` too. */
+  'returns.exchange': command({ ...returnCommand, input: walkInReturn.extend({ sale: counterSale }), output: order }),
   'returns.approve': command({ ...returnCommand, permission: 'refunds', input: z.object({ id }) }),
   'returns.reject': command({
     ...returnCommand,

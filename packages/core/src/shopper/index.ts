@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { command, file, id, LIMITS, optionalText, page, pageInput, query, text } from '../calls/index';
 import { message, messageBody } from '../chat/index';
 import { customer, customerDetails } from '../customers/index';
-import { lineQuantity, order, orderLines, promotionCode } from '../orders/index';
+import { lineQuantity, order, orderLines, orderNote, promotionCode, spendPoints } from '../orders/index';
 import { photoRequest } from '../photos/index';
 import { orderReturn, returnPhotoIds, returnReason } from '../returns/index';
 
@@ -41,6 +41,8 @@ export const shopperCalls = {
       customer: customerDetails,
       lines: orderLines(z.object({ sku: text('A SKU', 200), qty: lineQuantity })),
       promotionCode,
+      spendPoints,
+      note: orderNote,
       paymentRef: optionalText('The payment reference', 200).nullish(),
       address: optionalText('The address', 500).nullish(),
     }),

@@ -1,17 +1,36 @@
 import { z } from 'zod';
 import { PERMISSIONS } from '../access/index';
-import { command, id, LIMITS, nothing, optionalText, page, pageInput, query, text, wholeNumber } from '../calls/index';
+import {
+  amount,
+  command,
+  id,
+  LIMITS,
+  nothing,
+  optionalText,
+  page,
+  pageInput,
+  query,
+  text,
+  wholeNumber,
+} from '../calls/index';
 import { isCurrency } from '../money/index';
 import { isTimeZone } from '../time/index';
 
-export const NEW_STORE_SETTINGS = { defaultThreshold: 5, returnWindowDays: 30 };
+export const NEW_STORE_SETTINGS = {
+  defaultThreshold: 5,
+  returnWindowDays: 30,
+  taxId: '',
+  receiptFooter: '',
+  pointValueCents: 0,
+  shiftCount: 0,
+};
 
 const taxPercent = z
   .number('Enter the rate as a percent.')
   .min(0, 'A tax rate cannot be negative.')
   .max(100, 'A tax rate can be at most 100%.')
   .refine((percent) => Number(percent.toFixed(4)) === percent, 'A tax rate can have at most 4 decimals.');
-const taxRate = z.object({ name: text('The rate’s name', 40), percent: taxPercent });
+export const taxRate = z.object({ name: text('The rate’s name', 40), percent: taxPercent });
 
 export const taxSettings = z.object({
   pricesIncludeTax: z.boolean(),
@@ -31,6 +50,12 @@ export const store = z.object({
   defaultThreshold: z.int(),
   returnWindowDays: z.int(),
   tax: taxSettings,
+  taxId: z.string(),
+  receiptFooter: z.string(),
+  /** What one loyalty point takes off an order. At 0 points cannot be spent. */
+  pointValueCents: z.int(),
+  /** How many shifts have been opened. A store that has had none pays nothing for cash-up. */
+  shiftCount: z.int(),
   hasChannelKey: z.boolean(),
   createdAt: z.string(),
 });
@@ -65,6 +90,9 @@ const storeProfile = z.object({
 export const storeSettings = storeProfile.extend({
   defaultThreshold: wholeNumber('The low-stock level', 0, LIMITS.stockUnits),
   returnWindowDays: wholeNumber('The return window', 0, 3650),
+  taxId: optionalText('The tax id', 60),
+  receiptFooter: optionalText('The footer', 500),
+  pointValueCents: amount('A point’s value'),
 });
 
 export const storeCalls = {
@@ -95,7 +123,8 @@ export const storeCalls = {
     queueable: false,
     input: z.object({
       pricesIncludeTax: z.boolean(),
-      rates: z.array(taxRate).max(20),
+      /** A rate keeps its products if it comes with its id, or keeps its name. */
+      rates: z.array(taxRate.extend({ id: id.optional() })).max(20),
     }),
     output: store,
   }),

@@ -5,6 +5,7 @@ import { createProduct } from './create';
 import { getProduct, listCategories, listProducts, lookUpVariants } from './queries';
 import { updateProduct } from './update';
 
+export { loadSaleLines } from './custom-items';
 export { insertProducts } from './create';
 export { findProducts, loadProduct } from './queries';
 export { describeTakenSku } from './rules';

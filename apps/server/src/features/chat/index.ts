@@ -3,6 +3,7 @@ import { carry } from './carry';
 import { conversationCalls } from './conversations';
 import { draftOrder } from './draft-order';
 import { offers } from './offers';
+import { sendReceipt } from './receipts';
 import { savedReplies } from './saved-replies';
 import { sms } from './sms';
 import type { TwilioOptions } from './twilio';
@@ -20,4 +21,5 @@ export const chat = (twilio: TwilioOptions = {}): Feature => [
   ...sms(twilio),
   carry(twilio),
   draftOrder,
+  sendReceipt,
 ];

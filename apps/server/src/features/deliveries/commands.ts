@@ -32,7 +32,7 @@ const liveDeliveries = (context: StoreReading) => deliveriesOf(context).where('s
 const wordFor = (status: DeliveryStatus) => DELIVERY_STATUS_NAMES[status].toLowerCase();
 
 /** A driver hears of their own deliveries only, so they are told by name. */
-async function tellDriver(tx: StoreWriting, memberId: string | null) {
+export async function tellDriver(tx: StoreWriting, memberId: string | null) {
   if (!memberId) return;
   const driver = await tx.db
     .selectFrom('members')
@@ -136,18 +136,28 @@ export const advanceDelivery = handle('deliveries.advance', {
     await tx.emit('delivery.moved', delivery);
     if (status === 'delivered') {
       const order = await loadOrder(tx, delivery.orderId);
-      if (order.status === 'pending') await completeOrder(tx, order, notPaidYet ? null : tender);
-      else if (owedCents(order) > 0 && !notPaidYet) await payOrder(tx, order, tender);
+      const taking = { tender, heldBy: delivery.driverMemberId };
+      if (order.status === 'pending') await completeOrder(tx, order, notPaidYet ? null : taking);
+      else if (owedCents(order) > 0 && !notPaidYet) await payOrder(tx, order, taking);
     }
     return presentDelivery(tx, delivery);
   },
 });
 
-export const cancelWithOrder = listen('order.canceled', async (tx, order) => {
-  for (const delivery of await liveDeliveries(tx).where('orderId', '=', order.id).execute()) {
-    await pass(tx, delivery, ['canceled'], 'The order was canceled');
-  }
-});
+const liveDeliveriesOf = (context: StoreReading, orderId: string) =>
+  liveDeliveries(context).where('orderId', '=', orderId).execute();
+
+export const followOrder = [
+  ...(['canceled', 'voided'] as const).map((fate) =>
+    listen(`order.${fate}`, async (tx, order) => {
+      for (const delivery of await liveDeliveriesOf(tx, order.id))
+        await pass(tx, delivery, ['canceled'], `The order was ${fate}`);
+    }),
+  ),
+  listen('order.edited', async (tx, { after }) => {
+    for (const delivery of await liveDeliveriesOf(tx, after.id)) await tellDriver(tx, delivery.driverMemberId);
+  }),
+];
 
 export const unassignLeaver = listen('member.removed', async (tx, { memberId }) => {
   for (const delivery of await liveDeliveries(tx).where('driverMemberId', '=', memberId).execute()) {

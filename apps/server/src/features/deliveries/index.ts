@@ -1,12 +1,14 @@
 import type { Feature } from '../../platform/index';
-import { advanceDelivery, cancelWithOrder, createDelivery, unassignLeaver, updateDelivery } from './commands';
+import { advanceDelivery, followOrder, createDelivery, unassignLeaver, updateDelivery } from './commands';
 import { deliveriesOfOrder, getDelivery, listDeliveries, listDrivers, myDeliveries } from './queries';
+
+export { tellDriver } from './commands';
 
 export const deliveries: Feature = [
   createDelivery,
   updateDelivery,
   advanceDelivery,
-  cancelWithOrder,
+  ...followOrder,
   unassignLeaver,
   getDelivery,
   myDeliveries,

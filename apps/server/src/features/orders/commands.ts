@@ -1,31 +1,19 @@
-import { conflict, type ParsedInput } from '@retail-merchant/core';
-import { handle, type StoreWriting } from '../../platform/index';
-import { loadCustomer, meetCustomer } from '../customers/index';
+import { handle } from '../../platform/index';
+import { loadCustomer } from '../customers/index';
 import { loadVariants } from '../stock/index';
 import { nameOfMember } from '../stores/index';
-import { cancelOrder, completeOrder, payOrder } from './lifecycle';
+import { requireNewSale, ringUp } from './counter-sale';
+import { cancelOrder, completeOrder } from './lifecycle';
+import { payOrder } from './payments';
 import { placeOrder } from './place';
-import { loadOrder, ordersOf, presentOrder, recallOrder } from './records';
-
-async function customerOf(tx: StoreWriting, { customerId, newCustomer }: ParsedInput<'orders.recordSale'>) {
-  if (customerId) return loadCustomer(tx, customerId);
-  return newCustomer ? meetCustomer(tx, newCustomer) : null;
-}
+import { loadOrder, presentOrder, recallOrder } from './records';
 
 export const recordSale = handle('orders.recordSale', {
   recall: recallOrder,
   async run(tx, sale) {
-    const earlier = sale.id && (await ordersOf(tx).where('o.id', '=', sale.id).executeTakeFirst());
-    if (earlier) throw conflict('ORDER_EXISTS', `This sale was already recorded, as order #${earlier.number}.`);
+    await requireNewSale(tx, sale.id);
     if (sale.sellerId && sale.sellerId !== tx.member.id) await nameOfMember(tx, sale.sellerId);
-    const order = await placeOrder(tx, {
-      ...sale,
-      channel: 'instore',
-      status: 'completed',
-      lines: await loadVariants(tx, sale.lines),
-      customer: await customerOf(tx, sale),
-    });
-    return presentOrder(order);
+    return presentOrder(await ringUp(tx, sale));
   },
 });
 
@@ -42,13 +30,13 @@ export const createOrder = handle('orders.create', {
 export const recordPayment = handle('orders.recordPayment', {
   recall: recallOrder,
   run: async (tx, { id, tender, amountCents }) =>
-    presentOrder(await payOrder(tx, await loadOrder(tx, id), tender, amountCents)),
+    presentOrder(await payOrder(tx, await loadOrder(tx, id), { tender }, amountCents)),
 });
 
 export const complete = handle('orders.complete', {
   recall: recallOrder,
   run: async (tx, { id, tender, notPaidYet }) =>
-    presentOrder(await completeOrder(tx, await loadOrder(tx, id), notPaidYet ? null : tender)),
+    presentOrder(await completeOrder(tx, await loadOrder(tx, id), notPaidYet ? null : { tender })),
 });
 
 export const cancel = handle('orders.cancel', {

@@ -1,11 +1,14 @@
 import type { Feature } from '../../platform/index';
 import { cancel, complete, createOrder, recordPayment, recordSale } from './commands';
-import { getOrder, listOrders, ordersOfCustomer } from './queries';
+import { editOrder } from './edit';
+import { findOrder, getOrder, listOrders, ordersOfCustomer } from './queries';
 import { listToReview, logDiscarded, markReviewed } from './review';
 
-export { addRefunded, completeOrder, payOrder, takeBack } from './lifecycle';
+export { requireNewSale, ringUp } from './counter-sale';
+export { addRefunded, completeOrder, markVoided, takeBack } from './lifecycle';
+export { movePayment, payOrder, standingPayments } from './payments';
 export { placeOrder } from './place';
-export { linesOf } from './queries';
+export { linesOf, loadOrderDetail } from './queries';
 export { loadOrder, ordersOf, presentOrder, recallOrder } from './records';
 export type { OrderLineRow, OrderRecord, PaymentRow, ReturnedGoodsRow } from './tables';
 
@@ -15,7 +18,9 @@ export const orders: Feature = [
   recordPayment,
   complete,
   cancel,
+  editOrder,
   getOrder,
+  findOrder,
   listOrders,
   ordersOfCustomer,
   listToReview,

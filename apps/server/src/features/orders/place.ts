@@ -1,33 +1,40 @@
-import { conflict, invalid, LIMITS } from '@retail-merchant/core';
-import { groupBy, sumOf } from '@retail-merchant/core/collections';
-import type { Customer } from '@retail-merchant/core/customers';
 import { formatMoney } from '@retail-merchant/core/money';
-import { rateOf, settleInFull, type Charged, type Order, type Tender } from '@retail-merchant/core/orders';
-import { formatCount } from '@retail-merchant/core/text';
+import {
+  changeFor,
+  settleInFull,
+  spendCredit,
+  totalOf,
+  type Order,
+  type Tender,
+  type TenderAmount,
+} from '@retail-merchant/core/orders';
+import { discountOf } from '@retail-merchant/core/promotions';
 import { localDate } from '@retail-merchant/core/time';
 import { flag, insertRows, newId, toJson, type StoreWriting } from '../../platform/index';
 import { countUse } from '../promotions/index';
-import { logStockChange, nameOf, requireStock, StockLedger } from '../stock/index';
+import { logStockChange, requireStock, StockLedger } from '../stock/index';
 import { changeCounts } from './counts';
-import { insertPayments } from './lifecycle';
+import { lineRowsOf, oneLinePerVariant, requireOnSale, totalsOf } from './lines';
+import { insertPayments } from './payments';
 import { settlePoints } from './points';
-import { priceOrder, type Wanted } from './price';
-import type { OrderLineRow, OrderRecord, OrderRow } from './tables';
+import { priceOrder, type Terms, type Wanted } from './price';
+import type { OrderRecord, OrderRow } from './tables';
 
-export interface NewOrder {
+export interface NewOrder extends Terms {
   id?: string | undefined;
   channel: Order['channel'];
   status: 'pending' | 'completed';
   lines: readonly Wanted[];
-  customer: Customer | null;
   /** They must come to the total. Null leaves the order unpaid. */
   payments: readonly { tender: Tender; amountCents?: number | undefined }[] | null;
-  promotionCode?: string | null | undefined;
+  /** What returned goods are worth, by the tenders that had paid for them. It pays first. */
+  credit?: readonly TenderAmount[];
+  cashGivenCents?: number | undefined;
+  note?: string | null | undefined;
   paymentRef?: string | null | undefined;
   address?: string | null | undefined;
   soldAt?: string | undefined;
   correctCount?: boolean;
-  charged?: Charged | undefined;
   sellerId?: string | undefined;
 }
 
@@ -38,16 +45,16 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
   const createdAt = request.soldAt && request.soldAt < now ? request.soldAt : now;
   const wanted = oneLinePerVariant(request.lines);
   // What a till has charged for is sold, even if it has gone off sale meanwhile.
-  const gone = !request.charged && wanted.find(({ variant }) => !variant.onSale);
-  if (gone) throw conflict('ARCHIVED', `${nameOf(gone.variant)} is no longer on sale.`);
+  if (!request.charged) requireOnSale(wanted);
   if (!request.correctCount) requireStock(wanted);
-  const { promotion, review, tax, ...priced } = await priceOrder(tx, wanted, {
-    ...request,
-    at: createdAt,
-    hasCustomer: !!request.customer,
-  });
+  const { promotion, discount, review, tax, ...priced } = await priceOrder(tx, wanted, request, createdAt);
+  const discountTerms = promotion ? discountOf(promotion) : discount;
   const showAmount = (cents: number) => formatMoney(cents, store.currency, 'en');
-  const payments = request.payments ? settleInFull(priced.totalCents, request.payments, showAmount) : [];
+  const exchanged = request.credit ? spendCredit(request.credit, priced.totalCents) : [];
+  const taken = request.payments
+    ? settleInFull(priced.totalCents - totalOf(exchanged), request.payments, showAmount)
+    : [];
+  const payments = [...exchanged.map((share) => ({ ...share, exchanged: flag(true) })), ...taken];
 
   const order: OrderRow = {
     storeId: store.id,
@@ -57,18 +64,18 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
     memberId: request.sellerId ?? tx.member?.id ?? null,
     channel: request.channel,
     status,
-    subtotalCents: priced.subtotalCents,
-    discountCents: priced.discountCents,
-    taxCents: priced.taxCents,
-    taxes: toJson(priced.taxes),
+    ...totalsOf(priced),
     pricesIncludeTax: flag(tax.pricesIncludeTax),
-    deliveryFeeCents: priced.deliveryFeeCents,
-    totalCents: priced.totalCents,
-    paidCents: sumOf(payments, (payment) => payment.amountCents),
+    paidCents: totalOf(payments),
+    changeCents: changeFor(request.cashGivenCents, taken, showAmount),
+    overpaidCents: 0,
     refundedCents: 0,
     creditedCents: 0,
     promotionId: promotion?.id ?? null,
     pointsPerUnit: promotion?.pointsPerUnit ?? 0,
+    discountTerms: discountTerms ? toJson(discountTerms) : null,
+    pointsSpent: request.spendPoints ?? 0,
+    note: request.note || null,
     paymentRef: request.paymentRef || null,
     address: request.address || null,
     createdAt,
@@ -79,26 +86,7 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
     canceledAt: null,
     cancelReason: null,
   };
-  const lines = priced.lines.map(({ variant, ...line }, position): OrderLineRow => ({
-    storeId: store.id,
-    orderId: id,
-    position,
-    productId: variant.productId,
-    variantId: variant.id,
-    name: nameOf(variant),
-    sku: variant.sku,
-    category: variant.category,
-    qty: line.qty,
-    unitPriceCents: line.unitPriceCents,
-    unitCostCents: variant.costCents,
-    discountCents: line.discountCents,
-    taxRateId: rateOf(line, tax)?.id ?? null,
-    taxCents: line.taxCents,
-    totalCents: line.totalCents,
-    tracked: variant.tracked,
-    promoted: flag(line.promoted),
-    returnedQty: 0,
-  }));
+  const lines = lineRowsOf(order, priced.lines, tax);
   await insertRows(db, 'orders', [order]);
   await insertRows(db, 'orderLines', lines);
   await insertPayments(tx, id, payments, createdAt);
@@ -112,17 +100,6 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
   await tx.emit('order.placed', record);
   if (order.completedOn) await tx.emit('order.completed', { ...record, completedOn: order.completedOn });
   return record;
-}
-
-/** Stock is checked on the sum for each variant, however the request spread it over lines. */
-function oneLinePerVariant(lines: readonly Wanted[]): Wanted[] {
-  return [...groupBy(lines, (line) => line.variant)].map(([variant, sameVariant]) => {
-    const qty = sumOf(sameVariant, (line) => line.qty);
-    if (qty > LIMITS.unitsPerLine) {
-      throw invalid(`An order can have at most ${formatCount(LIMITS.unitsPerLine)} of ${variant.sku}.`, 'lines');
-    }
-    return { variant, qty };
-  });
 }
 
 async function takeStock(tx: StoreWriting, order: OrderRow, wanted: readonly Wanted[]) {

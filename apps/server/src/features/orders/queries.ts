@@ -1,38 +1,52 @@
-import type { Page } from '@retail-merchant/core';
+import { notFound, type Page } from '@retail-merchant/core';
 import { groupBy } from '@retail-merchant/core/collections';
-import { handle, paginate, prepared, type StoreReading } from '../../platform/index';
+import type { OrderDetail } from '@retail-merchant/core/orders';
+import { fromJson, handle, paginate, prepared, type StoreReading } from '../../platform/index';
 import { loadCustomer } from '../customers/index';
 import { loadPromotion } from '../promotions/index';
 import { nameOfMember } from '../stores/index';
 import type { OrderRow } from './tables';
+import { standingPayments } from './payments';
 import { loadOrder, ordersOf, presentOrder, presentWithLines } from './records';
 
-export const getOrder = handle('orders.get', async (context, { id }) => {
+export async function loadOrderDetail(context: StoreReading, id: string): Promise<OrderDetail> {
   const order = await loadOrder(context, id);
-  const payments = await context.db
-    .selectFrom('payments as p')
-    .leftJoin('members as m', (join) => join.onRef('m.storeId', '=', 'p.storeId').onRef('m.id', '=', 'p.memberId'))
-    .select(['p.tender', 'p.amountCents', 'p.at', 'm.name as memberName'])
-    .where('p.storeId', '=', order.storeId)
-    .where('p.orderId', '=', id)
-    .orderBy('p.id')
-    .execute();
+  const payments = (await standingPayments(context, id)).map(
+    ({ id, tender, amountCents, exchanged, memberName, at }) => ({
+      id,
+      tender,
+      amountCents,
+      exchanged: exchanged === 1,
+      memberName,
+      at,
+    }),
+  );
   const customer = order.customerId ? await loadCustomer(context, order.customerId) : null;
   const promotionName = order.promotionId && (await loadPromotion(context, order.promotionId)).name;
   return {
     ...presentOrder(order),
     payments,
+    taxes: fromJson(order.taxes),
     customer,
     promotionName,
     sellerName: order.memberId && (await nameOfMember(context, order.memberId)),
   };
+}
+
+export const getOrder = handle('orders.get', (context, { id }) => loadOrderDetail(context, id));
+
+export const findOrder = handle('orders.find', async ({ db, store }, { code }) => {
+  const orders = db.selectFrom('orders').select('id').where('storeId', '=', store.id);
+  const number = /^#?(\d{1,15})(-R\d+)?$/i.exec(code)?.[1];
+  const matching = number ? orders.where('number', '=', Number(number)) : orders.where('id', '=', code.toLowerCase());
+  return matching.executeTakeFirstOrThrow(() => notFound('order'));
 });
 
 export const linesOf = prepared((db, { storeId, orderIds }: { storeId: string; orderIds: string[] }) =>
   db
     .selectFrom('orderLines')
     .select(['orderId', 'variantId', 'name', 'sku', 'qty', 'unitPriceCents', 'discountCents', 'taxCents', 'totalCents'])
-    .select('returnedQty')
+    .select(['taxRateId', 'returnedQty'])
     .where('storeId', '=', storeId)
     .where('orderId', 'in', orderIds)
     .orderBy('orderId')

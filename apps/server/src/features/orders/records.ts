@@ -1,6 +1,6 @@
 import { notFound } from '@retail-merchant/core';
 import { paymentStateOf, type Order, type OrderLine } from '@retail-merchant/core/orders';
-import type { Recall, StoreReading } from '../../platform/index';
+import type { Recall, StoreReading, StoreWriting } from '../../platform/index';
 import type { OrderRecord, OrderRow } from './tables';
 
 export const ordersOf = ({ db, store }: StoreReading) =>
@@ -25,9 +25,25 @@ export async function loadOrder(context: StoreReading, id: string): Promise<Orde
   return { ...order, lines };
 }
 
+export async function updateOrder(
+  tx: StoreWriting,
+  order: OrderRecord,
+  changes: Partial<OrderRow>,
+): Promise<OrderRecord> {
+  await tx.db
+    .updateTable('orders')
+    .set(changes)
+    .where('storeId', '=', order.storeId)
+    .where('id', '=', order.id)
+    .execute();
+  tx.announce('orders');
+  return { ...order, ...changes };
+}
+
 function presentLine(line: OrderLine): OrderLine {
-  const { variantId, name, sku, qty, unitPriceCents, discountCents, taxCents, totalCents, returnedQty } = line;
-  return { variantId, name, sku, qty, unitPriceCents, discountCents, taxCents, totalCents, returnedQty };
+  const { variantId, name, sku, qty, unitPriceCents, discountCents, taxRateId, taxCents, totalCents, returnedQty } =
+    line;
+  return { variantId, name, sku, qty, unitPriceCents, discountCents, taxRateId, taxCents, totalCents, returnedQty };
 }
 
 export const presentOrder = (order: OrderRecord) => presentWithLines(order, order.lines);
@@ -50,13 +66,18 @@ export function presentWithLines(order: OrderRow & { customerName: string | null
     totalCents: order.totalCents,
     paidCents: order.paidCents,
     creditedCents: order.creditedCents,
+    overpaidCents: order.overpaidCents,
     refundedCents: order.refundedCents,
+    changeCents: order.changeCents,
+    pointsSpent: order.pointsSpent,
+    note: order.note,
     promotionId: order.promotionId,
     paymentState: paymentStateOf(order),
     paymentRef: order.paymentRef,
     address: order.address,
     createdAt: order.createdAt,
     completedAt: order.completedAt,
+    voidedAt: order.voidedAt,
     canceledAt: order.canceledAt,
     cancelReason: order.cancelReason,
   };

@@ -1,4 +1,4 @@
-import type { Order, OrderLine, OrderStatus, TaxCharge, Tender } from '@retail-merchant/core/orders';
+import type { DiscountTerms, Order, OrderLine, OrderStatus, TaxCharge, Tender } from '@retail-merchant/core/orders';
 import type { Flag, Json } from '../../platform/index';
 
 export interface OrderRow extends Omit<Order, 'lines' | 'customerName' | 'paymentState' | 'pricesIncludeTax'> {
@@ -6,13 +6,14 @@ export interface OrderRow extends Omit<Order, 'lines' | 'customerName' | 'paymen
   memberId: string | null;
   /** The loyalty promotion's rate at the sale, or 0. */
   pointsPerUnit: number;
+  /** The discount as it was granted, to price an edit by. */
+  discountTerms: Json<DiscountTerms> | null;
   taxes: Json<TaxCharge[]>;
   pricesIncludeTax: Flag;
   /** When the server got it. `createdAt` is when the sale was made, which may be earlier. */
   receivedAt: string;
   /** The store's date at completion, fixed then so that no later setting moves it. */
   completedOn: string | null;
-  voidedAt: string | null;
 }
 
 export interface OrderLineRow extends OrderLine {
@@ -22,7 +23,6 @@ export interface OrderLineRow extends OrderLine {
   productId: string;
   category: string;
   unitCostCents: number | null;
-  taxRateId: string | null;
   /** Whether the line took stock, and so has any to give back. */
   tracked: Flag;
   /** Whether the order's promotion covers it. */
@@ -34,7 +34,14 @@ export interface PaymentRow {
   orderId: string;
   id: string;
   tender: Tender;
+  /** Negative where it reverses another. */
   amountCents: number;
+  /** Goods that came back paid it, so no money changed hands. */
+  exchanged: Flag;
+  /** The payment with the wrong tender that this one undoes. */
+  reverses: string | null;
+  /** The driver who took it at the door. */
+  heldBy: string | null;
   memberId: string | null;
   at: string;
   /** The store's date at that instant. */

@@ -1,20 +1,28 @@
+import { paidTowards } from '@retail-merchant/core/orders';
 import { handle, listen, requireAccess, wholeList, type Feature } from '../../platform/index';
 import { loadOrder } from '../orders/index';
+import { correctTender } from './correct-tender';
 import type { RefundProvider } from './provider';
 import { loadRefund, presentRefund, refundsOfOrder, retryRefund, startRefund } from './records';
 import { sendRefund } from './send';
 
 export type { RefundProvider } from './provider';
 export type { RefundRow } from './tables';
-export { retryRefund, startRefund } from './records';
+export { presentRefund, refundsOfOrder, retryRefund, startRefund, type RefundTerms } from './records';
 
 export const refunds = (provider: RefundProvider | undefined): Feature => [
   sendRefund(provider),
+  correctTender,
 
   listen('order.canceled', async (tx, order) => {
-    if (order.paidCents === 0) return;
+    if (paidTowards(order) === 0) return;
     requireAccess(tx.member, 'refunds');
-    await startRefund(tx, order, order.paidCents);
+    await startRefund(tx, order, paidTowards(order), { returned: order.lines });
+  }),
+
+  listen('order.edited', async (tx, { before, after }) => {
+    if (after.overpaidCents > before.overpaidCents)
+      await startRefund(tx, after, after.overpaidCents - before.overpaidCents);
   }),
 
   handle('refunds.retry', {

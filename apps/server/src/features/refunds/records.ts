@@ -1,8 +1,9 @@
 import { notFound } from '@retail-merchant/core';
 import { formatMoney } from '@retail-merchant/core/money';
+import { goodsOf, type TenderAmount } from '@retail-merchant/core/orders';
 import { splitRefund, type Refund } from '@retail-merchant/core/refunds';
 import { fromJson, insertRows, newId, toJson, type StoreReading, type StoreWriting } from '../../platform/index';
-import type { OrderRecord } from '../orders/index';
+import { standingPayments, type OrderRecord } from '../orders/index';
 import { logActivity } from '../stores/index';
 import type { RefundRow } from './tables';
 
@@ -16,32 +17,46 @@ export const loadRefund = (context: StoreReading, id: string) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('refund'));
 
-export function presentRefund({ id, orderId, amountCents, tenders, status, failure, createdAt }: RefundRow): Refund {
-  return { id, orderId, amountCents, tenders: fromJson(tenders), status, failure, createdAt };
+export function presentRefund(row: RefundRow): Refund {
+  const { id, orderId, number, amountCents, status, failure, createdAt } = row;
+  const [tenders, exchanged, goods] = [fromJson(row.tenders), fromJson(row.exchanged), fromJson(row.goods)];
+  return { id, orderId, number, amountCents, tenders, exchanged, goods, status, failure, createdAt };
 }
+
+/** Failed refunds count too: they are still owed, and Retry will pay them. */
+export const promisedBy = (refunds: RefundRow[]) => refunds.flatMap((refund) => fromJson(refund.tenders));
 
 export async function updateRefund(tx: StoreWriting, id: string, changes: Partial<RefundRow>) {
   await tx.db.updateTable('refunds').set(changes).where('storeId', '=', tx.store.id).where('id', '=', id).execute();
   tx.announce('orders');
 }
 
+export interface RefundTerms {
+  /** What it is for, as units of the order's lines. */
+  returned?: readonly { variantId: string; qty: number }[];
+  /** In an exchange: is offered the refund as credit, and gives the part of it that was spent. */
+  spend?: ((credit: TenderAmount[]) => Promise<TenderAmount[]>) | undefined;
+}
+
 /** Commits the debt to the shopper. The provider is called afterwards, with this record's id as its key. */
-export async function startRefund(tx: StoreWriting, order: OrderRecord, amountCents: number): Promise<RefundRow> {
+export async function startRefund(
+  tx: StoreWriting,
+  order: OrderRecord,
+  amountCents: number,
+  { returned = [], spend }: RefundTerms = {},
+): Promise<RefundRow> {
   const orderId = order.id;
-  const payments = await tx.db
-    .selectFrom('payments')
-    .select(['tender', 'amountCents'])
-    .where('storeId', '=', tx.store.id)
-    .where('orderId', '=', orderId)
-    .execute();
-  // Failed refunds count too: they are still owed, and Retry will pay them.
-  const promised = (await refundsOfOrder(tx, orderId)).flatMap((earlier) => fromJson(earlier.tenders));
+  const earlier = await refundsOfOrder(tx, orderId);
+  const tenders = splitRefund(amountCents, await standingPayments(tx, orderId), promisedBy(earlier));
   const refund: RefundRow = {
     storeId: tx.store.id,
     id: newId(),
     orderId,
+    number: earlier.length + 1,
     amountCents,
-    tenders: toJson(splitRefund(amountCents, payments, promised)),
+    tenders: toJson(tenders),
+    exchanged: toJson((await spend?.(tenders)) ?? []),
+    goods: toJson(goodsOf(order.lines, returned).map(({ line, ...goods }) => goods)),
     status: 'pending',
     failure: null,
     providerRef: null,
@@ -53,7 +68,7 @@ export async function startRefund(tx: StoreWriting, order: OrderRecord, amountCe
   await logActivity(tx, {
     kind: 'refund',
     subject: `Order #${order.number}`,
-    change: `Refunded ${formatMoney(amountCents, tx.store.currency, 'en')}`,
+    change: `${order.voidedAt ? 'Voided' : spend ? 'Exchanged' : 'Refunded'} ${formatMoney(amountCents, tx.store.currency, 'en')}`,
   });
   await tx.enqueue('refund.send', { refundId: refund.id });
   tx.announce('orders');

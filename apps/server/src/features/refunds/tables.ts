@@ -1,10 +1,12 @@
-import type { TenderAmount } from '@retail-merchant/core/orders';
+import type { Goods, TenderAmount } from '@retail-merchant/core/orders';
 import type { Refund } from '@retail-merchant/core/refunds';
 import type { Json } from '../../platform/index';
 
-export interface RefundRow extends Omit<Refund, 'tenders'> {
+export interface RefundRow extends Omit<Refund, 'tenders' | 'exchanged' | 'goods'> {
   storeId: string;
   tenders: Json<TenderAmount[]>;
+  exchanged: Json<TenderAmount[]>;
+  goods: Json<Goods[]>;
   /** The provider's id for it, once it has succeeded. */
   providerRef: string | null;
   memberId: string | null;

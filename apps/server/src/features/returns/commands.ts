@@ -1,19 +1,17 @@
 import { notFound } from '@retail-merchant/core';
-import { handle, listen, requireAccess } from '../../platform/index';
+import { handle, listen } from '../../platform/index';
 import { loadOrder } from '../orders/index';
 import { retryRefund } from '../refunds/index';
-import { moveReturn, receiveReturn, requestReturn } from './lifecycle';
+import { moveReturn, receiveReturn, requestReturn, returnAtOnce } from './lifecycle';
 import { loadPresentedReturn, loadReturn, recallReturn, returnsOf } from './records';
 
 const answeringWithRefund = { recall: recallReturn, awaitsJobs: true };
 
 export const createReturn = handle('returns.create', {
   ...answeringWithRefund,
-  async run(tx, { orderId, finish, damagedVariantIds, ...request }) {
-    if (finish) requireAccess(tx.member, 'refunds');
-    const requested = await requestReturn(tx, await loadOrder(tx, orderId), request);
-    if (finish) await receiveReturn(tx, await moveReturn(tx, requested, { status: 'approved' }), damagedVariantIds);
-    return loadPresentedReturn(tx, requested.id);
+  async run(tx, { orderId, finish, ...request }) {
+    const { id } = await (finish ? returnAtOnce : requestReturn)(tx, await loadOrder(tx, orderId), request);
+    return loadPresentedReturn(tx, id);
   },
 });
 

@@ -1,7 +1,9 @@
 import type { Feature } from '../../platform/index';
 import { approve, createReturn, finishWithRefund, receive, reject, scan } from './commands';
+import { exchange } from './exchange';
 import { getCode, getPhoto, getReturn, listReturns, returnsOfOrder } from './queries';
 import { trends } from './trends';
+import { voidOrder } from './void';
 
 export { requestReturn } from './lifecycle';
 export { qrCodeOf } from './queries';
@@ -9,6 +11,8 @@ export { loadPresentedReturn, recallReturn, returnCodeUrl } from './records';
 
 export const returns: Feature = [
   createReturn,
+  exchange,
+  voidOrder,
   approve,
   reject,
   receive,

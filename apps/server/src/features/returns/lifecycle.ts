@@ -5,10 +5,10 @@ import { settleReturn } from '@retail-merchant/core/orders';
 import type { ReturnStatus } from '@retail-merchant/core/returns';
 import { countOf } from '@retail-merchant/core/text';
 import { addMilliseconds, DAY_MS, localDate } from '@retail-merchant/core/time';
-import { fromJson, insertRows, newId, toJson, type StoreWriting } from '../../platform/index';
+import { fromJson, insertRows, newId, requireAccess, toJson, type StoreWriting } from '../../platform/index';
 import { loadOrder, takeBack, type OrderRecord } from '../orders/index';
 import { requirePhotos } from '../photos/index';
-import { startRefund } from '../refunds/index';
+import { startRefund, type RefundTerms } from '../refunds/index';
 import { loadVariants, StockLedger } from '../stock/index';
 import { returnsOf } from './records';
 import type { ReturnLine, ReturnRow } from './tables';
@@ -17,6 +17,7 @@ interface ReturnRequest {
   lines: readonly { variantId: string; qty: number }[];
   reason: string;
   photoIds?: string[];
+  exchangeOrderId?: string;
 }
 
 function requireWithinWindow({ store, now }: StoreWriting, { number, status, completedAt }: OrderRecord) {
@@ -55,7 +56,7 @@ async function returnableLines(tx: StoreWriting, order: OrderRecord, request: Re
 }
 
 export async function requestReturn(tx: StoreWriting, order: OrderRecord, request: ReturnRequest): Promise<ReturnRow> {
-  const { reason, photoIds = [] } = request;
+  const { reason, photoIds = [], exchangeOrderId = null } = request;
   requireWithinWindow(tx, order);
   await requirePhotos(tx, 'return', photoIds);
   const lines = await returnableLines(tx, order, request);
@@ -71,6 +72,7 @@ export async function requestReturn(tx: StoreWriting, order: OrderRecord, reques
     status: 'requested',
     ...settleReturn(order, lines),
     refundId: null,
+    exchangeOrderId,
     rejection: null,
     createdAt: tx.now,
     createdOn: localDate(tx.now, tx.store.timezone),
@@ -117,7 +119,12 @@ export async function moveReturn(
 }
 
 /** The restock and the one refund record are committed together. The provider is called afterwards. */
-export async function receiveReturn(tx: StoreWriting, approved: ReturnRow, damagedVariantIds: string[]) {
+export async function receiveReturn(
+  tx: StoreWriting,
+  approved: ReturnRow,
+  damagedVariantIds: string[],
+  spend?: RefundTerms['spend'],
+) {
   requireStep(approved, 'received');
   const lines = fromJson(approved.lines).map((line) => ({
     ...line,
@@ -137,8 +144,25 @@ export async function receiveReturn(tx: StoreWriting, approved: ReturnRow, damag
   await ledger.save();
 
   const settlement = await takeBack(tx, order, lines);
-  const refund = settlement.refundCents > 0 ? await startRefund(tx, order, settlement.refundCents) : null;
+  const refund =
+    settlement.refundCents > 0
+      ? await startRefund(tx, order, settlement.refundCents, { returned: lines, spend })
+      : null;
+  if (!refund) await spend?.([]);
   const changes = { ...settlement, lines: toJson(lines), refundId: refund?.id ?? null, receivedAt: tx.now };
   const received = await moveReturn(tx, approved, { status: 'received', ...changes });
   if (!refund) await moveReturn(tx, received, { status: 'refunded' });
+}
+
+/** At the counter, where one person asks, approves and receives. */
+export async function returnAtOnce(
+  tx: StoreWriting,
+  order: OrderRecord,
+  { damagedVariantIds = [], ...request }: ReturnRequest & { damagedVariantIds?: string[] },
+  spend?: RefundTerms['spend'],
+) {
+  requireAccess(tx.member, 'refunds');
+  const approved = await moveReturn(tx, await requestReturn(tx, order, request), { status: 'approved' });
+  await receiveReturn(tx, approved, damagedVariantIds, spend);
+  return approved;
 }

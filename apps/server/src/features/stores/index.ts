@@ -8,6 +8,7 @@ import { rotateChannelKey, setTax, updateSettings } from './settings';
 import { leaveStores, listStaff, removeMember, setRole } from './staff';
 
 export { logActivity } from './activity';
+export { updateStore } from './settings';
 export { nameOfMember } from './staff';
 export { admitChannel, admitMember, loadStore } from './memberships';
 

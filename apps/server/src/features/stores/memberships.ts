@@ -15,6 +15,10 @@ export function presentStore(row: StoreRow): Store {
     defaultThreshold: row.defaultThreshold,
     returnWindowDays: row.returnWindowDays,
     tax: fromJson(row.tax),
+    taxId: row.taxId,
+    receiptFooter: row.receiptFooter,
+    pointValueCents: row.pointValueCents,
+    shiftCount: row.shiftCount,
     hasChannelKey: row.channelKeyHash !== null,
     createdAt: row.createdAt,
   };

@@ -26,6 +26,9 @@ const SETTING_NAMES = {
   country: 'Country',
   defaultThreshold: 'Low-stock default',
   returnWindowDays: 'Return window',
+  taxId: 'Tax id',
+  receiptFooter: 'Receipt footer',
+  pointValueCents: 'A point’s value, in minor units',
 } as const;
 
 export const updateSettings = handle('stores.update', async (tx, changes) => {
@@ -72,9 +75,15 @@ export const rotateChannelKey = handle('stores.rotateChannelKey', {
 export const setTax = handle('stores.setTax', async (tx, { pricesIncludeTax, rates }) => {
   const [repeated] = repeatedPositions(rates.map(({ name }) => fold(name)));
   if (repeated !== undefined) throw invalid('Two rates cannot have the same name.', `rates.${repeated}.name`);
-  // A rate that keeps its name keeps its id, and so its products.
-  const idOf = (name: string) => tx.store.tax.rates.find((rate) => fold(rate.name) === fold(name))?.id ?? newId();
-  const tax = { pricesIncludeTax, rates: rates.map((rate) => ({ id: idOf(rate.name), ...rate })) };
+  const unclaimed = new Map(tx.store.tax.rates.map((rate) => [rate.id, fold(rate.name)]));
+  const claim = (id: string | undefined) => (id && unclaimed.delete(id) ? id : undefined);
+  const idNamed = (name: string) => [...unclaimed].find(([, known]) => known === fold(name))?.[0];
+  const tax = {
+    pricesIncludeTax,
+    rates: rates
+      .map((rate) => ({ ...rate, id: claim(rate.id) }))
+      .map((rate) => ({ ...rate, id: rate.id ?? claim(idNamed(rate.name)) ?? newId() })),
+  };
   const named = rates.map(({ name, percent }) => `${name} ${percent}%`).join(', ');
   await logActivity(tx, {
     kind: 'setting',

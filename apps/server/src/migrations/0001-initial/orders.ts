@@ -20,7 +20,12 @@ export async function orderTables(schema: Schema) {
       totalCents: 'integer',
       paidCents: 'integer',
       creditedCents: 'integer',
+      overpaidCents: 'integer',
       refundedCents: 'integer',
+      changeCents: 'integer',
+      discountTerms: 'text?',
+      pointsSpent: 'integer',
+      note: 'text?',
       promotionId: 'text?',
       pointsPerUnit: 'integer',
       paymentRef: 'text?',
@@ -38,11 +43,12 @@ export async function orderTables(schema: Schema) {
       references: { customers: 'customerId' },
       checks: {
         refundsWithinPayments: '"refundedCents" <= "paidCents"',
-        paymentsWithinTotal: '"paidCents" + "creditedCents" <= "totalCents"',
+        paymentsWithinTotal: '"paidCents" - "overpaidCents" + "creditedCents" <= "totalCents"',
       },
     },
   );
   await schema.index('ordersByStatus', 'orders', ['storeId', 'status', 'createdAt', 'number']);
+  await schema.index('ordersByNumber', 'orders', ['storeId', 'number'], { unique: true });
   await schema.index('ordersByCustomer', 'orders', ['storeId', 'customerId', 'number'], {
     where: '"customerId" is not null',
   });
@@ -85,6 +91,9 @@ export async function orderTables(schema: Schema) {
       id: 'text',
       tender: 'text',
       amountCents: 'integer',
+      exchanged: 'integer',
+      reverses: 'text?',
+      heldBy: 'text?',
       memberId: 'text?',
       at: 'text',
       paidOn: 'text',

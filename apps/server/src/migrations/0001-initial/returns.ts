@@ -15,6 +15,7 @@ export async function returnTables(schema: Schema) {
       refundCents: 'integer',
       creditedCents: 'integer',
       refundId: 'text?',
+      exchangeOrderId: 'text?',
       rejection: 'text?',
       createdAt: 'text',
       createdOn: 'text',

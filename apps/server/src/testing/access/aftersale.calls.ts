@@ -16,6 +16,13 @@ export default {
     'OMC',
     (has) => ({ orderId: has.sale, lines: [{ variantId: has.variant, qty: 1 }], reason: 'No' }),
   ],
+  'returns.exchange': [
+    'OM',
+    (has) => {
+      const lines = [{ variantId: has.variant, qty: 1 }];
+      return { orderId: has.sale, lines, reason: 'No', sale: { lines, payments: [] } };
+    },
+  ],
   'returns.approve': ['OM', (has) => ({ id: has.return })],
   'returns.reject': ['OMC', (has) => ({ id: has.return })],
   'returns.receive': ['OMC', (has) => ({ id: has.return })],

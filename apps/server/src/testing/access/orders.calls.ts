@@ -16,6 +16,16 @@ export default {
   'orders.recordPayment': ['OMC', (has) => ({ id: has.pending, tender: 'cash' })],
   'orders.complete': ['OMC', (has) => ({ id: has.pending })],
   'orders.cancel': ['OMC', (has) => ({ id: has.pending, reason: 'No' })],
+  'orders.edit': ['OMC', (has) => ({ id: has.pending, lines: [{ variantId: has.variant, qty: 2 }] })],
+  'orders.void': ['OM', (has) => ({ id: has.sale })],
+  'orders.correctTender': [
+    'OM',
+    async ({ shop, variant }) => {
+      const { id } = await shop.sell([[{ id: variant }, 1]]);
+      return { id, paymentId: (await shop.call('orders.get', { id })).payments[0].id, tender: 'card' };
+    },
+  ],
+  'orders.find': ['OMC', (has) => ({ code: has.sale })],
   'orders.toReview': ['OM'],
   'orders.markReviewed': ['OM', async (has) => ({ id: await has.newLateSale() })],
   'queue.discard': ['OM', { name: 'orders.recordSale', label: 'Sale', input: {}, reason: 'Twice' }],
