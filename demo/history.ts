@@ -6,10 +6,12 @@ import { chanceFrom } from '../bench/chance';
 import { stockTheShelves } from './catalog';
 import { hireStaff, signInEveryone, TIME_ZONE, type Cast } from './people';
 import { shoppersOf } from './shoppers';
-import { chat, planDay, takeAnOrder, type Scene } from './trade';
+import { chat, planDay, sellAtTheCounter, takeAnOrder, type Scene } from './trade';
 
 /** Three months, less enough that the first day's sign-ins last to the end. */
 const HISTORY_DAYS = 88;
+
+const LAST_HOUR = [takeAnOrder, chat, takeAnOrder, chat, takeAnOrder].flatMap((work) => [work, sellAtTheCounter]);
 
 async function setUpShop({ owner }: Cast, end: string) {
   const fromEnd = (days: number) => addMilliseconds(end, days * DAY_MS);
@@ -66,8 +68,8 @@ export async function makeHistory(settings: Settings, days = HISTORY_DAYS) {
       agenda.push({ at: instantAt(`${date}T09:00`, TIME_ZONE), work: open });
     }
     // Whatever the hour, there is something to see to.
-    for (const [at, work] of [takeAnOrder, chat, takeAnOrder, chat, takeAnOrder].entries())
-      agenda.push({ at: addMilliseconds(end, (at - 6) * 600_000), work: () => work(scene) });
+    for (const [at, work] of LAST_HOUR.entries())
+      agenda.push({ at: addMilliseconds(end, (at - LAST_HOUR.length) * 300_000), work: () => work(scene) });
 
     const next = () => agenda.sort((one, other) => one.at.localeCompare(other.at)).shift();
     for (let entry = next(); entry && entry.at < end; entry = next()) {

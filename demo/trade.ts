@@ -24,10 +24,11 @@ export function planDay(scene: Scene, weekday: number) {
   for (let sales = (FOOTFALL[weekday] ?? 0) + chance.below(6); sales > 0; sales--) sometime(sellAtTheCounter);
   for (let orders = 2 + chance.below(4); orders > 0; orders--) sometime(takeAnOrder);
   if (chance.below(2)) sometime(chat);
+  later(0, () => readAlerts(scene));
   if (weekday === 1) later(0, () => restock(scene));
 }
 
-function sellAtTheCounter({ cast, shoppers, chance }: Scene) {
+export function sellAtTheCounter({ cast, shoppers, chance }: Scene) {
   const payments = [{ tender: chance.pick(['card', 'card', 'cash'] as const) }];
   const seller = chance.pick([cast.clerk, cast.clerk, cast.manager, cast.owner]);
   return unlessRefused(seller.call('orders.recordSale', { lines: shoppers.basket(), payments }));
@@ -45,7 +46,7 @@ export async function takeAnOrder(scene: Scene) {
   else later(22, () => cast.clerk.call('orders.complete', { id, tender: 'card' }));
 
   const [line] = order.lines;
-  if (!line || chance.below(7) > 0) return;
+  if (!line || chance.below(5) > 0) return;
   later(72, async () => {
     const request = { orderId: id, customer, lines: [{ sku: line.sku, qty: 1 }], reason: chance.pick(RETURN_REASONS) };
     const asked = await cast.channel.call('shopper.return', { storeId: cast.storeId, ...request });
@@ -82,5 +83,12 @@ async function restock({ cast: { manager }, later }: Scene) {
     const placed = await manager.call('purchases.place', { id });
     const lines = placed.lines.map((line) => ({ variantId: line.variantId, qty: stillToCome(line) }));
     later(96, () => manager.call('purchases.receive', { id, lines }));
+  }
+}
+
+async function readAlerts({ cast }: Scene) {
+  for (const member of [cast.owner, cast.manager, cast.clerk]) {
+    const [newest] = (await member.call('notifications.list', { limit: 1 })).items;
+    if (newest) await member.call('notifications.markRead', { throughId: newest.id });
   }
 }

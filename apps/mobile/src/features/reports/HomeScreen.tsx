@@ -55,7 +55,7 @@ function Dashboard({ orders, lowStock, openReturns, unreadChats, recounts, sales
   const can = useCan();
   const seesSuggestions = can(SUGGESTION_READERS);
   const suggestions = useAnswer('suggestions.count', {}, { enabled: seesSuggestions });
-  const toReorder = seesSuggestions ? (suggestions.data?.toReorder ?? 0) : null;
+  const toReorder = seesSuggestions ? (suggestions.data?.toReorder ?? '–') : null;
   return (
     <Page>
       {!hasProducts && can('catalog') && <FirstProduct />}
@@ -111,8 +111,8 @@ function Dashboard({ orders, lowStock, openReturns, unreadChats, recounts, sales
 
 interface HomeTile {
   label: string;
-  /** Missing for a member who may not open the list. */
-  count: number | null | undefined;
+  /** A dash while it loads, and missing for a member who may not open the list. */
+  count: number | '–' | null | undefined;
   icon: IconShape;
   href: Href;
   /** Its colour while the count is above zero. */
@@ -122,12 +122,12 @@ interface HomeTile {
 function Tiles({ title, tiles }: { title: string; tiles: HomeTile[] }) {
   const format = useFormat();
   const shown = tiles.flatMap(({ count, href, tone, ...tile }) =>
-    typeof count === 'number' ? (
+    count !== null && count !== undefined ? (
       <CountTile
         key={tile.label}
         {...tile}
-        count={format.count(count)}
-        tone={count > 0 ? tone : undefined}
+        count={count === '–' ? count : format.count(count)}
+        tone={Number(count) > 0 ? tone : undefined}
         onPress={() => router.navigate(href)}
       />
     ) : (

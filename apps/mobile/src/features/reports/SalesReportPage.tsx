@@ -84,7 +84,7 @@ function Summary({ report, action }: { report: SalesReport; action: ReactNode })
       {(discountCents > 0 || taxCents > 0 || margin) && <Rule />}
       {discountCents > 0 && <Figure label="Discounts given" value={format.money(discountCents)} />}
       {taxCents > 0 && <Figure label="Tax in revenue" value={format.money(taxCents)} />}
-      {margin && <Figure label="Margin, where costs are known" value={describeMargin(margin, format)} />}
+      {margin && <Figure label="Margin" value={describeMargin(margin, format)} />}
     </Section>
   );
 }

@@ -72,7 +72,9 @@ export function UnsoldList() {
         key={span}
         from={useList('reports.unsold', { idleDays })}
         keyOf={(row) => row.variantId}
-        empty={<Empty icon={PackageCheck} title="Nothing is standing still" hint="Newer products are left out." />}
+        empty={
+          <Empty icon={PackageCheck} title="Nothing is standing still" hint="All that is in stock has sold lately." />
+        }
         row={({ name, sku, stock, retailCents, lastSoldAt, productId }) => (
           <ListRow
             title={name}
