@@ -1,54 +1,60 @@
-import { existsSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-import { pino } from 'pino';
-import { createResetLink } from './features/accounts/index';
-import { migrations } from './migrations/index';
-import { openDatabase } from './platform/database/database';
-import { localUrl, readSettings, StartError } from './platform/settings';
-import { startServer } from './server';
+import { parseArgs } from 'node:util';
+import manifest from '../../../package.json';
+import { COMMANDS } from './cli/commands';
+import { codeOf, Outage, reasonOf } from './platform/outage';
+import { readSettings, StartError } from './platform/settings';
+
+const OPTIONS = {
+  help: { type: 'boolean', short: 'h' },
+  version: { type: 'boolean', short: 'v' },
+  force: { type: 'boolean', default: false },
+} as const;
+
+const SEE_HELP = 'See retail-merchant --help.';
+const row = (usage: string, purpose: string) => `  ${usage.padEnd(22)}${purpose}`;
 
 const USAGE = `Usage: retail-merchant <command>
 
 Commands:
-  serve                 Serve the API and the web app
-  reset-password EMAIL  Print a link at which that person can choose a new password
+${COMMANDS.map(({ name, argument = '', purpose }) => row(`${name} ${argument}`, purpose)).join('\n')}
 
-Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL.`;
+Options:
+${row('--force', 'Let restore replace the data that is there')}
+${row('-h, --help', 'Show this')}
+${row('-v, --version', 'Show the version')}
 
-async function serve() {
-  const settings = readSettings(process.env);
-  // The build puts the web app beside this file. Run from source, there is none.
-  const webFolder = fileURLToPath(new URL('web', import.meta.url));
-  const server = await startServer(settings, { webFolder: existsSync(webFolder) ? webFolder : undefined });
-  console.log(`Retail Merchant is running at ${server.url}`);
-  console.log(`Its ${settings.DATABASE_URL ? 'photos are' : 'data is'} in ${settings.DATA_DIR}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+Settings come from the environment, and none is required:
+${row('PORT, HOST', 'Where to listen: 4000 on 127.0.0.1')}
+${row('DATA_DIR', 'Where the data is kept: ./data')}
+${row('DATABASE_URL', 'A postgres:// address, in place of SQLite')}
+The others are in docs/settings.md.`;
+
+async function main() {
+  const { values, positionals, tokens } = parseArgs({ options: OPTIONS, strict: false, tokens: true });
+  const stranger = tokens.find((token) => token.kind === 'option' && !Object.hasOwn(OPTIONS, token.name));
+  if (stranger?.kind === 'option') throw new StartError(`There is no option ${stranger.rawName}. ${SEE_HELP}`);
+  if (values.version) return console.log(manifest.version);
+  if (values.help) return console.log(USAGE);
+
+  const [name, ...given] = positionals;
+  const command = COMMANDS.find((each) => each.name === name);
+  if (!command) throw new StartError(name ? `There is no command “${name}”. ${SEE_HELP}` : USAGE);
+  if (given.length !== (command.argument ? 1 : 0)) {
+    throw new StartError(`Usage: retail-merchant ${name} ${command.argument ?? ''}`.trim());
+  }
+  await command.run({ settings: readSettings(process.env), argument: given[0] ?? '', force: values.force === true });
 }
 
-async function resetPassword(email: string) {
-  const settings = readSettings(process.env);
-  if (!existsSync(settings.DATA_DIR))
-    throw new StartError(`There is no data in ${settings.DATA_DIR}. Set DATA_DIR as the server has it.`);
-  const database = await openDatabase(settings, migrations, pino({ level: settings.LOG_LEVEL }));
-  const publicUrl = settings.PUBLIC_URL ?? localUrl(settings.HOST, settings.PORT);
-  const link = await database.write('public', (db) =>
-    createResetLink(db, email.trim().toLowerCase(), new Date().toISOString(), publicUrl),
-  );
-  await database.close();
-  if (!link) throw new StartError(`No account has the address ${email}.`);
-  console.log(`This link works once, for an hour:\n${link}`);
-}
-
-async function main([command, argument]: string[]) {
-  if (command === 'reset-password' && argument) return resetPassword(argument);
-  if (command === 'serve') return serve();
-  if (command === '--help') return console.log(USAGE);
-  throw new StartError(USAGE);
+/** What the machine refused gets one line. Only a fault in the program gets its stack. */
+function describe(error: unknown) {
+  if (error instanceof StartError) return error.message;
+  const isTheMachine = error instanceof Outage || /^(E[A-Z]+|SQLITE_\w+|\d[\dA-Z]{4})$/.test(String(codeOf(error)));
+  return isTheMachine ? `Retail Merchant stopped: ${reasonOf(error)}.` : error;
 }
 
 try {
-  await main(process.argv.slice(2));
+  await main();
 } catch (error) {
-  console.error(error instanceof StartError ? error.message : error);
+  console.error(describe(error));
   process.exitCode = 1;
 }

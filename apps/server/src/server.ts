@@ -1,75 +1,88 @@
 import { mkdir } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
-import path from 'node:path';
-import { pino, type DestinationStream } from 'pino';
+import pTimeout from 'p-timeout';
+import type { DestinationStream } from 'pino';
 import { createFeatures, gate, type OutsideServices } from './features/index';
-import { migrations } from './migrations/index';
+import { migrations as releasedMigrations } from './migrations/index';
+import { nightlyBackup } from './platform/backups/nightly';
 import { openDatabase } from './platform/database/database';
-import { folderFileStore } from './platform/files';
+import { migrate } from './platform/database/migrate';
+import type { Migration } from './platform/database/schema';
+import { openFileStore } from './platform/files/file-store';
 import { createHttpServer } from './platform/http/http-server';
+import { drain, listen } from './platform/http/lifecycle';
 import { TopicBus } from './platform/live/topic-bus';
+import { createLog } from './platform/log';
 import { createMailer } from './platform/mail';
 import { Pipeline } from './platform/pipeline/pipeline';
+import { prunePlatform } from './platform/pruning';
 import { createRateLimits } from './platform/rate-limits';
-import { loadSealer } from './platform/sealing';
+import { createSealer } from './platform/sealing';
 import { loadSecret } from './platform/secrets';
-import { localUrl, StartError, type Settings } from './platform/settings';
+import { localUrl, type Settings } from './platform/settings';
+
+/** A job that is cut off runs again when its claim lapses. */
+const JOB_PATIENCE_MS = 10_000;
 
 export interface ServerOptions extends OutsideServices {
   /** The app's web build. Without it only the API is served. */
   webFolder?: string;
   clock?: () => Date;
   logTo?: DestinationStream;
+  migrations?: Migration[];
 }
 
 /** Puts the platform and the features together, and listens. */
 export async function startServer(settings: Settings, options: ServerOptions = {}) {
-  const log = pino({ level: settings.LOG_LEVEL }, options.logTo);
-  const features = createFeatures(settings, options);
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-  const database = await openDatabase(settings, migrations, log);
-  let url = localUrl(settings.HOST, settings.PORT);
-  const topics = new TopicBus(database);
-  const pipeline = new Pipeline({
-    database,
-    topics,
-    gate,
-    features,
-    clock: options.clock ?? (() => new Date()),
-    services: {
-      settings,
-      log,
-      longReader: database.longReader,
-      files: folderFileStore(path.join(settings.DATA_DIR, 'files')),
-      sealer: await loadSealer(settings),
-      mailer: createMailer(settings),
-      publicUrl: () => settings.PUBLIC_URL ?? url,
-      rateLimits: createRateLimits(settings.RATE_LIMITS === 'on'),
-      sessionSecret: await loadSecret(database, 'session'),
-    },
-  });
-  const http = await createHttpServer(
-    pipeline,
-    features,
-    { gate, topics, reading: () => pipeline.reading() },
-    options.webFolder,
-  );
-
+  const closers: (() => unknown)[] = [];
   async function stop() {
-    await http.close();
-    await pipeline.jobs.stop();
-    topics.close();
-    await database.close();
+    for (const close of closers.splice(0).reverse()) await close();
   }
-
   try {
-    await http.listen({ host: settings.HOST, port: settings.PORT });
+    return { ...(await assemble(settings, options, (close) => closers.push(close))), stop };
   } catch (error) {
     await stop();
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new StartError(`Port ${settings.PORT} is in use. Stop what is using it, or set PORT to another.`);
+    throw error;
   }
-  url = localUrl(settings.HOST, (http.server.address() as AddressInfo).port);
-  pipeline.jobs.start();
-  return { url, database, pipeline, stop };
+}
+
+async function assemble(settings: Settings, options: ServerOptions, atStop: (close: () => unknown) => void) {
+  const { clock = () => new Date(), migrations = releasedMigrations } = options;
+  const log = createLog(settings, options.logTo);
+  const features = [...createFeatures(settings, options), [prunePlatform, nightlyBackup]];
+
+  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  if (!settings.DATABASE_URL) atStop((await import('./platform/database/folder-lock')).lockFolder(settings));
+  const files = await openFileStore(settings);
+  const database = await openDatabase(settings, log);
+  atStop(() => database.close());
+  await migrate(database, migrations, async ({ name }) => {
+    if (settings.UPGRADE_BACKUP === 'off') return;
+    const { keepBackup } = await import('./platform/backups/backup');
+    await keepBackup(settings, database, `before-${name}`, migrations);
+  });
+
+  const topics = new TopicBus(database);
+  await topics.listen();
+  atStop(() => topics.close());
+  let url = localUrl(settings.HOST, settings.PORT);
+  const services = {
+    settings,
+    log,
+    longReader: database.longReader,
+    files,
+    sealer: createSealer(database, files),
+    mailer: createMailer(settings),
+    publicUrl: () => settings.PUBLIC_URL ?? url,
+    rateLimits: createRateLimits(settings.RATE_LIMITS === 'on', database),
+    sessionSecret: await loadSecret(database, 'session'),
+  };
+  const pipeline = new Pipeline({ database, topics, gate, features, clock, services });
+  atStop(() => pTimeout(pipeline.jobs.stop(), { milliseconds: JOB_PATIENCE_MS, message: false }));
+
+  const live = { gate, topics, reading: () => pipeline.reading() };
+  const http = await createHttpServer(pipeline, features, live, options.webFolder);
+  atStop(() => drain(http));
+  url = await listen(http, settings);
+  await pipeline.jobs.start();
+  return { url, database, pipeline };
 }

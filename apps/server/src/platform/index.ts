@@ -5,8 +5,19 @@ export { flag, fromJson, toJson, type Db, type Flag, type Json, type Tables } fr
 export { newId, newSecret, sha256 } from './ids';
 export type * from './pipeline/context';
 export { requireAccess } from './pipeline/gate';
-export { answeredOnce, handle, job, listen, socket, webhook, type Feature, type Recall } from './pipeline/feature';
+export {
+  answeredOnce,
+  handle,
+  job,
+  listen,
+  nightly,
+  socket,
+  webhook,
+  type Feature,
+  type Recall,
+} from './pipeline/feature';
 export { StartError, type Settings } from './settings';
 export { csvAnswer, money, toCsv, type Cell } from './csv';
 export { workerPool, type Refused } from './workers';
+export type { FileStore } from './files/file-store';
 export type { Mailer } from './mail';

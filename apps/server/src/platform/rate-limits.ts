@@ -2,6 +2,7 @@ import { Refusal } from '@retail-merchant/core';
 import { memoize } from '@retail-merchant/core/collections';
 import { countOf } from '@retail-merchant/core/text';
 import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Database } from './database/database';
 
 export interface RateLimit {
   name: string;
@@ -9,17 +10,18 @@ export interface RateLimit {
   perMinutes: number;
 }
 
+/** Call these outside any transaction: on PostgreSQL they take a connection of their own. */
 export interface RateLimits {
   /** Counts one attempt, and refuses it if it is past the limit. */
   attempt(limit: RateLimit, key: string): Promise<void>;
   forget(limit: RateLimit, key: string): Promise<void>;
 }
 
-export function createRateLimits(enabled: boolean): RateLimits {
-  const limiterFor = memoize(
-    (limit: RateLimit) =>
-      new RateLimiterMemory({ keyPrefix: limit.name, points: limit.attempts, duration: limit.perMinutes * 60 }),
-  );
+export function createRateLimits(enabled: boolean, database: Database): RateLimits {
+  const limiterFor = memoize((limit: RateLimit) => {
+    const options = { keyPrefix: limit.name, points: limit.attempts, duration: limit.perMinutes * 60 };
+    return database.createLimiter?.(options) ?? new RateLimiterMemory(options);
+  });
   return {
     async attempt(limit, key) {
       if (!enabled) return;
@@ -32,7 +34,7 @@ export function createRateLimits(enabled: boolean): RateLimits {
       }
     },
     async forget(limit, key) {
-      await limiterFor(limit).delete(key);
+      if (enabled) await limiterFor(limit).delete(key);
     },
   };
 }

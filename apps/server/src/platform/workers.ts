@@ -23,7 +23,7 @@ export function workerPool<Task, Answer>(callerUrl: string, name: string, option
         ({ Piscina }) =>
           new Piscina({
             filename: new URL(file, callerUrl).href,
-            execArgv: isSource ? ['--import', 'tsx'] : [],
+            execArgv: isSource ? ['--import', new URL('./typescript-in-workers.js', import.meta.url).href] : [],
             minThreads: 0,
             maxThreads: 2,
             idleTimeout: IDLE_MS,

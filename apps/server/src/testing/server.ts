@@ -1,23 +1,22 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import pg from 'pg';
 import { afterAll, beforeAll, vi } from 'vitest';
-import { newId } from '../platform/ids';
 import { readSettings } from '../platform/settings';
 import { startServer, type ServerOptions } from '../server';
+import { createDatabase } from './postgres';
 
-/** An empty database on the PostgreSQL that `npm run test:postgres` has started, if it has. */
-async function freshDatabaseUrl(): Promise<string | undefined> {
-  if (!process.env.TEST_DATABASE_URL) return undefined;
-  const url = new URL(process.env.TEST_DATABASE_URL);
-  const name = `test_${newId().replaceAll('-', '')}`;
-  const admin = new pg.Client(url.href);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  await admin.end();
-  url.pathname = name;
-  return url.href;
+/** An empty data folder, which the caller removes. Under `npm run test:postgres`, an empty database too. */
+export async function freshSettings(environment: Record<string, string> = {}) {
+  return readSettings({
+    PORT: '0',
+    RATE_LIMITS: 'off',
+    LOG_LEVEL: 'error',
+    BACKUPS_KEPT: '0',
+    DATA_DIR: await mkdtemp(path.join(tmpdir(), 'retail-merchant-test-')),
+    DATABASE_URL: process.env.TEST_DATABASE_URL && (await createDatabase(process.env.TEST_DATABASE_URL)),
+    ...environment,
+  });
 }
 
 /** The real server, on a port and a database of its own, for the tests of one file. Only its clock is ours. */
@@ -31,14 +30,7 @@ export function useServer(
   const clock = () => new Date(Date.now() + aheadMs);
 
   beforeAll(async () => {
-    settings = readSettings({
-      PORT: '0',
-      RATE_LIMITS: 'off',
-      LOG_LEVEL: 'error',
-      DATA_DIR: await mkdtemp(path.join(tmpdir(), 'retail-merchant-test-')),
-      DATABASE_URL: await freshDatabaseUrl(),
-      ...(typeof environment === 'function' ? environment() : environment),
-    });
+    settings = await freshSettings(typeof environment === 'function' ? environment() : environment);
     running = await startServer(settings, { ...options, clock });
   });
 
@@ -60,10 +52,12 @@ export function useServer(
     setTime: (instant: string) => void (aheadMs = Date.parse(instant) - Date.now()),
     passTime: (milliseconds: number) => void (aheadMs += milliseconds),
     services: () => running.pipeline.reading().services,
+    runDueJobs: () => running.pipeline.jobs.runDue(),
     /** As if the process had died right after the next commit that has jobs. */
     loseNextJobs: () => void vi.spyOn(running.pipeline.jobs, 'run').mockResolvedValueOnce(),
-    async restart() {
+    async restart(whileDown?: () => unknown) {
       await running.stop();
+      await whileDown?.();
       running = await startServer({ ...settings, PORT: Number(new URL(running.url).port) }, { ...options, clock });
     },
   };

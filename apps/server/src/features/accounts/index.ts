@@ -2,6 +2,7 @@ import type { JSONWebKeySet } from 'jose';
 import { handle, type Feature, type Settings } from '../../platform/index';
 import { changePassword, deleteAccount, getAccount, listDevices, signOut, signOutDevice } from './account';
 import { signInWithApple } from './apple';
+import { pruneAccounts } from './prune';
 import { mailReset, requestReset, resetPassword } from './reset';
 import { signIn, signUp } from './sign-in';
 import { needsInvitation } from './users';
@@ -29,4 +30,5 @@ export const accounts = (settings: Settings, appleKeys?: JSONWebKeySet): Feature
   signOutDevice,
   changePassword,
   deleteAccount,
+  pruneAccounts,
 ];

@@ -1,7 +1,7 @@
 import { conflict, invalid } from '@retail-merchant/core';
 import { skuKey, type ProductDraft } from '@retail-merchant/core/catalog';
-import type { StoreReading } from '../../platform/index';
-import { requirePhotos } from '../photos/index';
+import type { StoreReading, StoreWriting } from '../../platform/index';
+import { claimPhotos } from '../photos/index';
 import { findVariants, type ListedVariantRow } from '../stock/index';
 
 export function describeTakenSku({ sku, productName, onSale }: ListedVariantRow): string {
@@ -10,8 +10,8 @@ export function describeTakenSku({ sku, productName, onSale }: ListedVariantRow)
 }
 
 /** The rules of a draft that only the database can judge. */
-export async function checkAgainstStore(context: StoreReading, draft: ProductDraft, ownProductId?: string) {
-  await requirePhotos(context, 'product', draft.photoIds);
+export async function checkAgainstStore(context: StoreWriting, draft: ProductDraft, ownProductId?: string) {
+  await claimPhotos(context, 'product', draft.photoIds);
   if (draft.taxRateId && !context.store.tax.rates.some((rate) => rate.id === draft.taxRateId)) {
     throw invalid('That tax rate could not be found.', 'taxRateId');
   }

@@ -2,24 +2,23 @@ import { invalid, notFound, type FileContent } from '@retail-merchant/core';
 import { photoUrl, type PhotoSize } from '@retail-merchant/core/photos';
 import { handle, insertRows, newId, type Feature, type StoreReading, type StoreWriting } from '../../platform/index';
 import { encodePhoto } from './encode';
+import { fileKey, prunePhotos } from './files';
 import type { PhotoPurpose } from './tables';
 
-const fileKey = (storeId: string, id: string, size: PhotoSize) => `photos/${storeId}/${id}-${size}.jpg`;
+export { findMissingPhotos } from './files';
 
-async function allExist({ db, store }: StoreReading, purpose: PhotoPurpose, ids: string[]) {
-  const found = await db
-    .selectFrom('photos')
-    .select('id')
+/** Refuses a photo that is not the store's, and keeps the others for good: a chat card may show one long after. */
+export async function claimPhotos({ db, store }: StoreWriting, purpose: PhotoPurpose, ids: string[]) {
+  if (ids.length === 0) return;
+  const { numUpdatedRows } = await db
+    .updateTable('photos')
+    .set({ claimed: 1 })
     .where('storeId', '=', store.id)
     .where('id', 'in', ids)
     .where('purpose', '=', purpose)
-    .execute();
-  return found.length === new Set(ids).size;
-}
-
-export async function requirePhotos(context: StoreReading, purpose: PhotoPurpose, ids: string[]) {
-  if (ids.length === 0 || (await allExist(context, purpose, ids))) return;
-  throw invalid('One of the photos could not be found. Add it again.', 'photoIds');
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows < new Set(ids).size)
+    throw invalid('One of the photos could not be found. Add it again.', 'photoIds');
 }
 
 export async function readPhoto(
@@ -27,7 +26,13 @@ export async function readPhoto(
   purpose: PhotoPurpose,
   { id, size }: { id: string; size: PhotoSize },
 ): Promise<FileContent> {
-  if (!(await allExist(context, purpose, [id]))) throw notFound('photo');
+  await context.db
+    .selectFrom('photos')
+    .select('id')
+    .where('storeId', '=', context.store.id)
+    .where('id', '=', id)
+    .where('purpose', '=', purpose)
+    .executeTakeFirstOrThrow(() => notFound('photo'));
   const bytes = await context.services.files.get(fileKey(context.store.id, id, size));
   return { name: `${id}.jpg`, type: 'image/jpeg', bytes };
 }
@@ -44,7 +49,7 @@ export async function storePhoto({ store, services }: StoreReading, file: FileCo
 }
 
 export async function recordPhoto({ db, store, now }: StoreWriting, purpose: PhotoPurpose, id: string) {
-  await insertRows(db, 'photos', [{ storeId: store.id, id, purpose, createdAt: now }]);
+  await insertRows(db, 'photos', [{ storeId: store.id, id, purpose, claimed: 0, createdAt: now }]);
   return id;
 }
 
@@ -54,4 +59,5 @@ export const photos: Feature = [
     run: async (tx, _, id) => ({ id: await recordPhoto(tx, 'product', id), url: photoUrl(id) }),
   }),
   handle('photos.get', (context, input) => readPhoto(context, 'product', input)),
+  prunePhotos,
 ];

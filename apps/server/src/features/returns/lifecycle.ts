@@ -7,7 +7,7 @@ import { countOf } from '@retail-merchant/core/text';
 import { addMilliseconds, DAY_MS, localDate } from '@retail-merchant/core/time';
 import { fromJson, insertRows, newId, requireAccess, toJson, type StoreWriting } from '../../platform/index';
 import { loadOrder, takeBack, type OrderRecord } from '../orders/index';
-import { requirePhotos } from '../photos/index';
+import { claimPhotos } from '../photos/index';
 import { startRefund, type RefundTerms } from '../refunds/index';
 import { loadVariants, StockLedger } from '../stock/index';
 import { returnsOf } from './records';
@@ -58,7 +58,7 @@ async function returnableLines(tx: StoreWriting, order: OrderRecord, request: Re
 export async function requestReturn(tx: StoreWriting, order: OrderRecord, request: ReturnRequest): Promise<ReturnRow> {
   const { reason, photoIds = [], exchangeOrderId = null } = request;
   requireWithinWindow(tx, order);
-  await requirePhotos(tx, 'return', photoIds);
+  await claimPhotos(tx, 'return', photoIds);
   const lines = await returnableLines(tx, order, request);
   const requested: ReturnRow = {
     storeId: tx.store.id,

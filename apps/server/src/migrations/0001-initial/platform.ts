@@ -17,8 +17,14 @@ export async function platformTables(schema: Schema) {
       attempts: 'integer',
       runAt: 'text?',
       lastError: 'text?',
+      givenUpAt: 'text?',
     },
     { key: ['id'] },
   );
   await schema.index('jobsByTime', 'jobs', ['runAt']);
+  await schema.table(
+    'rateLimits',
+    { key: 'text', points: 'integer', expire: 'integer?' },
+    { key: ['key'], fleeting: true },
+  );
 }

@@ -69,7 +69,7 @@ export async function storeTables(schema: Schema) {
 
   await schema.table(
     'photos',
-    { storeId: 'text', id: 'text', purpose: 'text', createdAt: 'text' },
+    { storeId: 'text', id: 'text', purpose: 'text', claimed: 'integer', createdAt: 'text' },
     { key: ['storeId', 'id'] },
   );
 }

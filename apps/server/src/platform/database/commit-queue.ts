@@ -79,7 +79,8 @@ export class CommitQueue {
 async function inSavepoint(db: Db, write: Write): Promise<() => void> {
   await run(db, 'savepoint write');
   const answer = await write.run(db).catch(async (error: unknown) => {
-    await run(db, 'rollback to write');
+    // A full disk may have ended the whole transaction. Then the batch fails, for that reason and not this one.
+    await run(db, 'rollback to write').catch(() => Promise.reject(error));
     return () => write.fail(error);
   });
   await run(db, 'release write');

@@ -1,36 +1,26 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { Logger } from 'pino';
 import { StartError, type Settings } from '../settings';
 import { CommitQueue } from './commit-queue';
 import type { Engine } from './engine';
-import { Schema, type Migration } from './schema';
 import type { Db } from './tables';
 
-export interface Database extends Pick<
-  Engine,
-  'reader' | 'longReader' | 'alsoLock' | 'broadcast' | 'onBroadcast' | 'close'
-> {
+export interface Database extends Omit<Engine, 'laneOf' | 'beginSql' | 'withWriter'> {
   /** Runs `work` in a transaction that holds the lock. It may wait on the database and on nothing else. */
   write<Result>(lockKey: string, work: (db: Db) => Promise<Result>): Promise<Result>;
 }
 
-export async function openDatabase(settings: Settings, migrations: Migration[], log: Logger): Promise<Database> {
-  const engine = settings.DATABASE_URL
-    ? await (await import('./postgres')).openPostgres(settings.DATABASE_URL, log)
-    : (await import('./sqlite')).openSqlite(path.join(settings.DATA_DIR, 'retail-merchant.sqlite'));
+export const SQLITE_NAME = 'retail-merchant.sqlite';
+export const sqliteFileOf = ({ DATA_DIR }: Settings) => path.join(DATA_DIR, SQLITE_NAME);
+
+/** What the SQLite file is called once its rows are in PostgreSQL. */
+export const movedFileOf = (settings: Settings) => `${sqliteFileOf(settings)}.moved`;
+
+function databaseOn(engine: Engine): Database {
   const queue = new CommitQueue(engine);
-  try {
-    await queue.write('migrations', (db) => migrate(engine, db, migrations));
-  } catch (error) {
-    await engine.close();
-    throw error;
-  }
   return {
-    reader: engine.reader,
-    longReader: engine.longReader,
-    alsoLock: engine.alsoLock,
-    broadcast: engine.broadcast,
-    onBroadcast: engine.onBroadcast,
+    ...engine,
     write: (lockKey, work) => queue.write(lockKey, work),
     async close() {
       await queue.idle();
@@ -39,19 +29,20 @@ export async function openDatabase(settings: Settings, migrations: Migration[], 
   };
 }
 
-async function migrate(engine: Engine, db: Db, migrations: Migration[]) {
-  await db.schema
-    .createTable('migrations')
-    .ifNotExists()
-    .addColumn('name', 'text', (column) => column.primaryKey())
-    .execute();
-  const applied = (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
-  if (applied.some((name) => !migrations.some((known) => known.name === name))) {
-    throw new StartError('This database was written by a newer Retail Merchant. Upgrade the program to open it.');
+export const openSqliteFile = async (file: string) => databaseOn((await import('./sqlite')).openSqlite(file));
+
+/** The installation's database, as it is: an empty one is made where there is none, and nothing is migrated. */
+export async function openDatabase(settings: Settings, log: Logger): Promise<Database> {
+  const { DATABASE_URL, DATA_DIR } = settings;
+  if (DATABASE_URL) return databaseOn(await (await import('./postgres')).openPostgres(DATABASE_URL, log));
+  if (existsSync(movedFileOf(settings)) && !existsSync(sqliteFileOf(settings))) {
+    throw new StartError(`The data in ${DATA_DIR} has been moved to PostgreSQL. Set DATABASE_URL.`);
   }
-  for (const { name, up } of migrations.filter((migration) => !applied.includes(migration.name))) {
-    await up(new Schema(db, engine.name));
-    engine.afterMigration?.();
-    await db.insertInto('migrations').values({ name }).execute();
-  }
+  return openSqliteFile(sqliteFileOf(settings));
+}
+
+/** Closes the database however `work` ends. */
+export async function withDatabase<Result>(opening: Promise<Database>, work: (database: Database) => Promise<Result>) {
+  const database = await opening;
+  return work(database).finally(() => database.close());
 }

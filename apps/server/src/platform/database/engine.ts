@@ -8,7 +8,14 @@ import {
   type Dialect,
   type OperatorNode,
 } from 'kysely';
+import type { RateLimiterAbstract } from 'rate-limiter-flexible';
 import type { Db } from './tables';
+
+export interface Hearer {
+  onMessage(message: string): void;
+  /** The connection was down for a while, so messages may have been missed. */
+  onGap(): void;
+}
 
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
@@ -23,12 +30,24 @@ export interface Engine {
   beginSql(lockKey: string): string;
   /** Takes one more lock in an open transaction. */
   alsoLock(db: Db, lockKey: string): Promise<void>;
+  /** Lets an open transaction wait on something slow, such as a backup, without being taken for dead. */
+  allowPauses(db: Db): Promise<void>;
   withWriter(use: (db: Db) => Promise<void>): Promise<void>;
+  /** Reads the whole database as it was at one instant, while writes go on. */
+  snapshot<Result>(read: (db: Db) => Promise<Result>): Promise<Result>;
+  hasTable(db: Db, name: string): Promise<boolean>;
+  /** Where the engine can write its own SQLite copy, which is quicker than going row by row. */
+  copyTo?(file: string): void;
+  /** Where the engine can check its own storage. */
+  findDamage?(db: Db): Promise<string[]>;
+  /** Where several servers can share the database: how many do, and a count of attempts that they all see. */
+  countServers?(): Promise<number>;
+  createLimiter?(options: { keyPrefix: string; points: number; duration: number }): RateLimiterAbstract;
   /** Called inside the migration's transaction. */
   afterMigration?(): void;
   /** Carries a short message to every process on this database, this one included. */
   broadcast(message: string): void;
-  onBroadcast(listener: (message: string) => void): void;
+  listen(hearer: Hearer): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -17,6 +17,8 @@ interface TableOptions<Column> {
   checks?: Record<string, string>;
   /** Rows may run to many kilobytes, so they are kept apart from the key. */
   wide?: boolean;
+  /** Its rows may be lost in a crash, so PostgreSQL need not sync them. */
+  fleeting?: boolean;
 }
 
 interface IndexOptions {
@@ -42,7 +44,7 @@ export class Schema {
   async table<Column extends string>(
     name: string,
     columns: Record<Column, ColumnType>,
-    { key, references = {}, checks = {}, wide = false }: TableOptions<NoInfer<Column>>,
+    { key, references = {}, checks = {}, wide = false, fleeting = false }: TableOptions<NoInfer<Column>>,
   ) {
     let table = this.db.schema.createTable(name) as CreateTableBuilder<string, string>;
     for (const [column, type] of Object.entries<ColumnType>(columns)) {
@@ -52,11 +54,15 @@ export class Schema {
     table = table.addPrimaryKeyConstraint(`${name}Key`, key);
     for (const [parent, link] of Object.entries(references)) {
       const [own, theirs] = typeof link === 'string' ? [link, 'id'] : link;
-      table = table.addForeignKeyConstraint(`${name}_${own}`, ['storeId', own], parent, ['storeId', theirs]);
+      // Deferrable, so that a restore can load rows in any order.
+      table = table.addForeignKeyConstraint(`${name}_${own}`, ['storeId', own], parent, ['storeId', theirs], (link) =>
+        link.deferrable(),
+      );
     }
     for (const [check, rule] of Object.entries(checks)) table = table.addCheckConstraint(check, sql.raw(rule));
     if (this.engine === 'sqlite') table = table.modifyEnd(sql.raw(wide ? 'strict' : 'strict, without rowid'));
     await table.execute();
+    if (fleeting && this.engine === 'postgres') await sql`alter table ${sql.table(name)} set unlogged`.execute(this.db);
   }
 
   async index(name: string, table: string, columns: string[], { unique, where, carrying = [] }: IndexOptions = {}) {

@@ -1,6 +1,6 @@
-import { EventEmitter } from 'node:events';
 import Sqlite from 'better-sqlite3';
 import {
+  sql,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -9,7 +9,7 @@ import {
   type QueryResult,
 } from 'kysely';
 import { workerPool } from '../workers';
-import { inListValues, kyselyOver, type Engine } from './engine';
+import { inListValues, kyselyOver, type Engine, type Hearer } from './engine';
 import { planForLargeStores } from './sqlite-plans';
 import { statementsOn, type Statement } from './sqlite-statements';
 import type { Db } from './tables';
@@ -37,6 +37,16 @@ function kyselyOn(run: (statement: Statement) => QueryResult<unknown> | Promise<
   );
 }
 
+async function findDamage(db: Db) {
+  const { rows } = await sql<{ damage: string }>`
+    select integrity_check as damage from pragma_integrity_check where integrity_check != 'ok'
+    union all
+    select distinct 'a row of ' || "table" || ' names a missing row of ' || parent from pragma_foreign_key_check`.execute(
+    db,
+  );
+  return rows.map(({ damage }) => damage);
+}
+
 export function openSqlite(file: string): Engine {
   const writing = new Sqlite(file);
   writing.pragma('journal_mode = WAL');
@@ -45,6 +55,8 @@ export function openSqlite(file: string): Engine {
   writing.pragma('fullfsync = ON');
   // Sales touch the same pages again and again, so copying them back less often saves much of the writing.
   writing.pragma('wal_autocheckpoint = 4000');
+  // The log grows while a backup reads, and would otherwise keep that size for good.
+  writing.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
   writing.pragma('foreign_keys = ON');
   // Savepoints keep their undo pages in a temporary journal, which durability does not depend on.
   writing.pragma('temp_store = MEMORY');
@@ -52,7 +64,7 @@ export function openSqlite(file: string): Engine {
   const threads = workerPool<Statement, QueryResult<unknown>>(import.meta.url, 'sqlite-reader', { workerData: file });
 
   const writer = kyselyOn(statementsOn(writing));
-  const broadcasts = new EventEmitter<{ message: [string] }>();
+  let hearer: Hearer | undefined;
   return {
     name: 'sqlite',
     reader: kyselyOn(statementsOn(reading)),
@@ -61,10 +73,19 @@ export function openSqlite(file: string): Engine {
     beginSql: () => 'begin immediate',
     // The one writer holds every lock.
     alsoLock: async () => undefined,
+    allowPauses: async () => undefined,
     withWriter: (use) => use(writer),
+    async snapshot(read) {
+      const frozen = new Sqlite(file, { readonly: true }).exec('begin');
+      return read(kyselyOn(statementsOn(frozen))).finally(() => frozen.close());
+    },
+    hasTable: async (db, name) =>
+      (await sql`select 1 from sqlite_schema where name = ${name}`.execute(db)).rows.length > 0,
+    copyTo: (copy) => void reading.prepare('vacuum into ?').run(copy),
+    findDamage,
     afterMigration: () => planForLargeStores(writing),
-    broadcast: (message) => broadcasts.emit('message', message),
-    onBroadcast: (listener) => broadcasts.on('message', listener),
+    broadcast: (message) => hearer?.onMessage(message),
+    listen: async (given) => void (hearer = given),
     async close() {
       await threads.close();
       reading.close();

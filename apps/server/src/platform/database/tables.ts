@@ -15,7 +15,10 @@ export interface Tables {
     /** When a process may next claim it. Null once it has been given up. */
     runAt: string | null;
     lastError: string | null;
+    givenUpAt: string | null;
   };
+  /** In the shape that rate-limiter-flexible writes. Empty on SQLite, whose one process counts in memory. */
+  rateLimits: { key: string; points: number; expire: number | null };
 }
 
 export type Db = Kysely<Tables>;

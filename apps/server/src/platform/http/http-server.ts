@@ -3,17 +3,20 @@ import fastifyMultipart from '@fastify/multipart';
 import fastifyWebsocket from '@fastify/websocket';
 import { invalid, LIMITS, LIVE_PATH, Refusal } from '@retail-merchant/core';
 import Fastify, { type FastifyBaseLogger, type FastifyError } from 'fastify';
-import { sql } from 'kysely';
+import pTimeout from 'p-timeout';
 import { serveLiveSocket, type LiveParts } from '../live/live-socket';
+import { databaseLost, outageBehind } from '../outage';
 import type { Feature } from '../pipeline/feature';
 import type { Pipeline } from '../pipeline/pipeline';
 import { addCallRoutes } from './call-routes';
 import { addFeatureRoutes } from './feature-routes';
 import { describeApi } from './openapi';
+import { requestIdOf, RequestLog } from './request-log';
 import { addWebApp, asksForScreen } from './web-app';
 
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+const HEALTH_TIMEOUT_MS = 2000;
 
 export async function createHttpServer(
   pipeline: Pipeline,
@@ -28,10 +31,21 @@ export async function createHttpServer(
     trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Frees the answer that is held for a caller who has stopped reading.
+    connectionTimeout: REQUEST_TIMEOUT_MS,
+    // While stopping, a request on a connection that is open already is answered, and the connection then closed.
+    return503OnClosing: false,
+    genReqId: requestIdOf,
+    logController: new RequestLog({ requestIdLogLabel: 'requestId' }),
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
   });
   if (settings.CORS_ORIGIN) await app.register(fastifyCors, { origin: settings.CORS_ORIGIN });
   await app.register(fastifyMultipart);
   await app.register(fastifyWebsocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  if (settings.METRICS_TOKEN) (await import('./metrics')).addMetrics(app, live.reading, settings.METRICS_TOKEN);
 
   // A call with nothing to send may have no body, whatever its content type says.
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -40,7 +54,7 @@ export async function createHttpServer(
   );
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const refusal = refusalFor(error);
-    if (refusal.status === 500) request.log.error({ err: error }, 'A request failed');
+    if (refusal.status >= 500) request.log.error({ err: error }, 'A request failed');
     return reply.status(refusal.status).send(refusal.toJSON());
   });
   app.setNotFoundHandler((request, reply) => {
@@ -49,7 +63,8 @@ export async function createHttpServer(
   });
 
   app.get('/health', async () => {
-    await sql`select 1`.execute(pipeline.reading().db);
+    const anyRow = pipeline.reading().db.selectFrom('migrations').select('name').limit(1).execute();
+    await pTimeout(anyRow, { milliseconds: HEALTH_TIMEOUT_MS }).catch((error) => Promise.reject(databaseLost(error)));
     return { status: 'ok', product: 'retail-merchant' };
   });
   app.get(LIVE_PATH, { websocket: true }, (socket) => serveLiveSocket(socket, live));
@@ -63,6 +78,8 @@ export async function createHttpServer(
 
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  const outage = outageBehind(error);
+  if (outage) return new Refusal(outage.status, outage.code, outage.message);
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new Refusal(413, 'TOO_LARGE', 'The request is over the limit of 1 MB.');
   if (statusCode === 415) return invalid('Send the body as JSON, with Content-Type: application/json.');

@@ -16,6 +16,7 @@ import type { TopicBus } from './topic-bus';
 
 const HELLO_TIMEOUT_MS = 10_000;
 const INTERNAL_ERROR = 1011;
+const MAX_UNSENT_BYTES = 64 * 1024;
 
 export interface LiveParts {
   gate: Gate;
@@ -36,6 +37,10 @@ export function serveLiveSocket(socket: WebSocket, { gate, topics, reading }: Li
     reading().services.log.error({ err: error }, 'A live socket failed');
     socket.close(INTERNAL_ERROR);
   };
+  // A phone that has stopped reading is dropped. It loses nothing, since it refetches when it connects again.
+  const dropIfBehind = () => socket.bufferedAmount > MAX_UNSENT_BYTES && socket.terminate();
+  // Each ping has been answered with a pong, which waits in the same buffer.
+  socket.on('ping', dropIfBehind);
   const impatience = setTimeout(() => closeFor(invalid('No hello arrived.')), HELLO_TIMEOUT_MS);
   socket.once('close', () => clearTimeout(impatience));
   socket.once('message', (hello: Buffer) => {
@@ -60,6 +65,7 @@ export function serveLiveSocket(socket: WebSocket, { gate, topics, reading }: Li
         const audible = changed.filter((topic) => can(member, TOPIC_ACCESS[topic]));
         if (changed.length > 0 && audible.length === 0) return;
         socket.send(JSON.stringify({ topics: audible } satisfies LiveMessage));
+        dropIfBehind();
       }, closeFor);
     }
 

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { Topic } from '@retail-merchant/core';
+import { TOPIC_ACCESS, type Topic } from '@retail-merchant/core';
 import type { Database } from '../database/database';
 
 const QUIET_MS = 50;
@@ -15,10 +15,18 @@ export class TopicBus {
   private readonly held = new Map<string, Set<Topic>>();
   private closed = false;
 
-  constructor(private readonly database: Database) {
-    database.onBroadcast((message) => {
-      const { ownerId, topics } = JSON.parse(message) as Announcement;
-      this.subscribers.emit(ownerId, topics);
+  constructor(private readonly database: Database) {}
+
+  listen() {
+    return this.database.listen({
+      onMessage: (message) => {
+        const { ownerId, topics } = JSON.parse(message) as Announcement;
+        this.subscribers.emit(ownerId, topics);
+      },
+      onGap: () => {
+        const everything = Object.keys(TOPIC_ACCESS) as Topic[];
+        for (const ownerId of this.subscribers.eventNames()) this.subscribers.emit(ownerId, everything);
+      },
     });
   }
 

@@ -2,7 +2,7 @@ import type { Topic } from '@retail-merchant/core';
 import type { ActingMember, Store } from '@retail-merchant/core/stores';
 import type { Logger } from 'pino';
 import type { Db } from '../database/tables';
-import type { FileStore } from '../files';
+import type { FileStore } from '../files/file-store';
 import type { Mailer } from '../mail';
 import type { RateLimits } from '../rate-limits';
 import type { Sealer } from '../sealing';

@@ -32,6 +32,8 @@ export interface AnyHandler {
 
 type WebhookContext = Reading & Pick<JobContext, 'transact'>;
 
+type NightlyContext = Reading & Pick<JobContext, 'write'>;
+
 interface WebhookRequest {
   storeId: string;
   headers: Record<string, unknown>;
@@ -42,6 +44,7 @@ type Part =
   | { part: 'handler'; name: CallName; handler: AnyHandler }
   | { part: 'listener'; name: string; listener(tx: Writing, event: unknown): Promise<void> }
   | { part: 'job'; name: string; work(context: JobContext, payload: unknown): Promise<void> }
+  | { part: 'nightly'; name: string; work(context: JobContext): Promise<void> }
   | { part: 'socket'; path: string; admit(context: StoreReading, id: string): Promise<void> }
   | {
       part: 'webhook';
@@ -71,6 +74,11 @@ export function job<Kind extends keyof Jobs>(
   work: (context: JobContext, payload: Jobs[Kind]) => Promise<void>,
 ): Part {
   return { part: 'job', name, work };
+}
+
+/** Upkeep for the whole installation, which one of its processes does each night. */
+export function nightly(name: string, work: (context: NightlyContext) => Promise<void>): Part {
+  return { part: 'nightly', name, work };
 }
 
 /** A live socket for one thing, whose id is the path's `:id`. It hears what is announced to that id. */

@@ -48,12 +48,18 @@ export class Pipeline {
   constructor(private readonly parts: PipelineParts) {
     this.handlers = indexBy(partsOf(parts.features, 'handler'), ({ name }) => name);
     this.listeners = groupBy(partsOf(parts.features, 'listener'), ({ name }) => name);
-    const jobs = indexBy(partsOf(parts.features, 'job'), ({ name }) => name);
-    this.jobs = new JobRunner(parts, async (row) => {
+    const nightly = partsOf(parts.features, 'nightly');
+    const jobs = indexBy([...partsOf(parts.features, 'job'), ...nightly], ({ name }) => name);
+    const work = async (row: JobRow) => {
       const known = jobs.get(row.kind);
       if (!known) throw new Error(`No feature runs the job ${row.kind}`);
       await known.work(this.jobContext(row), JSON.parse(row.payload));
-    });
+    };
+    this.jobs = new JobRunner(
+      parts,
+      work,
+      nightly.map(({ name }) => name),
+    );
   }
 
   private jobContext({ id, kind, storeId, attempts }: JobRow): JobContext {
