@@ -1,53 +1,12 @@
 // Runs a command beside a throwaway PostgreSQL, whose address it gets as TEST_DATABASE_URL.
-import { execFileSync, type SpawnOptions } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import getPort from 'get-port';
-import { globSync } from 'tinyglobby';
+import { startPostgres } from './postgres';
 import { fail, run } from './run';
 
-function findBinaries(): string {
-  const debian = globSync('*/bin', { cwd: '/usr/lib/postgresql', onlyDirectories: true, absolute: true })
-    .sort()
-    .reverse();
-  const folders = [process.env.PG_BIN ?? '', ...(process.env.PATH ?? '').split(path.delimiter), ...debian];
-  const found = folders.find((folder) => folder && existsSync(path.join(folder, 'initdb')));
-  if (!found)
-    throw new Error('PostgreSQL’s initdb was not found. Install PostgreSQL, or set PG_BIN to its bin folder.');
-  return found;
-}
-
-/** PostgreSQL refuses to run as root. */
-function account() {
-  if (process.getuid?.() !== 0) return undefined;
-  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
-  return { uid: idOf('-u'), gid: idOf('-g') };
-}
-
 async function main(command: string[]) {
-  const bin = findBinaries();
-  const data = await mkdtemp(path.join(tmpdir(), 'retail-merchant-postgres-'));
-  const user = account();
-  if (user) await chown(data, user.uid, user.gid);
-  const options: SpawnOptions = { ...user, cwd: data, stdio: ['ignore', 'ignore', 'inherit'] };
-  const postgres = (program: string, ...args: string[]) => run([path.join(bin, program), '-D', data, ...args], options);
-  const port = await getPort({ host: '127.0.0.1' });
   // Ctrl+C ends the command. This process stays to clear up after it.
   process.on('SIGINT', () => undefined);
-  try {
-    await postgres('initdb', '-U', 'test', '-A', 'trust', '-E', 'UTF8', '--no-sync');
-    const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories='' -c max_connections=300`;
-    await postgres('pg_ctl', '-l', path.join(data, 'log'), '-o', settings, '-w', 'start');
-    try {
-      await run(command, { env: { TEST_DATABASE_URL: `postgres://test@127.0.0.1:${port}/postgres` } });
-    } finally {
-      await postgres('pg_ctl', '-m', 'immediate', 'stop');
-    }
-  } finally {
-    await rm(data, { recursive: true });
-  }
+  const postgres = await startPostgres();
+  await run(command, { env: { TEST_DATABASE_URL: postgres.url } }).finally(postgres.discard);
 }
 
 await main(process.argv.slice(2)).catch(fail);

@@ -14,7 +14,7 @@ import { createLog } from './platform/log';
 import { startServer } from './server';
 import { furnishedStore } from './testing/access/store';
 import { everyRow } from './testing/rows';
-import { callerFor, freshSettings, openShop, signUp, useServer } from './testing/index';
+import { callerFor, freshSettings, openShop, useServer } from './testing/index';
 
 const server = useServer();
 
@@ -43,8 +43,7 @@ const rowsAt = (settings) =>
 
 describe('a backup', () => {
   test('brings back every row, photo and secret, on this engine and on SQLite', async () => {
-    const people = await Promise.all(Array.from({ length: 5 }, () => signUp(server)));
-    const { shop } = await furnishedStore(server, people);
+    const { shop } = await furnishedStore(server);
     const variants = Array.from({ length: 100 }, (_, at) => ({ priceCents: 1, stock: 1, optionValues: [`${at}`] }));
     for (const name of ['A', 'B', 'C']) {
       const named = variants.map((variant, at) => ({ ...variant, sku: name + at }));

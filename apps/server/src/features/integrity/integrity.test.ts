@@ -1,15 +1,13 @@
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { furnishedStore } from '../../testing/access/store';
-import { signUp, useServer } from '../../testing/index';
+import { useServer } from '../../testing/index';
 import { findFaults } from './index';
 
 const server = useServer();
 const faultsIn = async (db) => (await findFaults(db, server.services().files)).faults;
 
-beforeAll(async () => {
-  await furnishedStore(server, await Promise.all(Array.from({ length: 5 }, () => signUp(server))));
-});
+beforeAll(async () => void (await furnishedStore(server)));
 
 test('a store with one of everything has no fault', async () => {
   expect(await server.database.snapshot(faultsIn)).toEqual([]);

@@ -1,4 +1,4 @@
-import { chargedSale, formWith, openShop, runningPromotion } from '../index';
+import { chargedSale, formWith, openShop, runningPromotion, signUp } from '../index';
 import { CSV, picture, PLAN } from './samples';
 
 // Who may make each call, written from the rules of access and not from the contract.
@@ -28,8 +28,9 @@ export function forStore(storeId, input) {
   return input;
 }
 
-/** A store with one of everything, and a member of each kind, made from five signed-up people. */
-export async function furnishedStore(server, people) {
+/** A store with one of everything, and a member of each kind. Five people are signed up for it, unless they are given. */
+export async function furnishedStore(server, signedUp) {
+  const people = signedUp ?? (await Promise.all(Array.from({ length: 5 }, () => signUp(server))));
   const shop = await openShop(server, {}, people[0]);
   const [M, C, D, removed] = await Promise.all(
     ['Manager', 'Clerk', 'Driver', 'Owner'].map((role, at) => shop.addMember(role, people[at + 1])),
