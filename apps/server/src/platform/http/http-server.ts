@@ -10,6 +10,7 @@ import type { Feature } from '../pipeline/feature';
 import type { Pipeline } from '../pipeline/pipeline';
 import { addCallRoutes } from './call-routes';
 import { addFeatureRoutes } from './feature-routes';
+import { addJsonParser } from './json-body';
 import { describeApi } from './openapi';
 import { requestIdOf, RequestLog } from './request-log';
 import { addWebApp, asksForScreen } from './web-app';
@@ -47,11 +48,7 @@ export async function createHttpServer(
   await app.register(fastifyWebsocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   if (settings.METRICS_TOKEN) (await import('./metrics')).addMetrics(app, live.reading, settings.METRICS_TOKEN);
 
-  // A call with nothing to send may have no body, whatever its content type says.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, {}) : parseJson(request, body, done),
-  );
+  addJsonParser(app);
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const refusal = refusalFor(error);
     if (refusal.status >= 500) request.log.error({ err: error }, 'A request failed');

@@ -1,0 +1,138 @@
+import { readFile } from 'node:fs/promises';
+import { headersOf } from '@retail-merchant/client';
+import { contract, pathOf } from '@retail-merchant/core';
+import { groupBy } from '@retail-merchant/core/collections';
+import { expect, test } from 'vitest';
+import { CHANNEL_CALLS, forStore, furnishedStore, STORE_CALLS } from '../apps/server/src/testing/access/store';
+import { everyRow } from '../apps/server/src/testing/rows';
+import { PASSWORD, signUp } from '../apps/server/src/testing/shop';
+import { BUILT_COMMAND } from '../scripts/launch-server';
+import { badInputs } from './support/bad-inputs';
+import { install, isLong, usePostgres } from './support/installation';
+
+const MEMORY_CAP_MEGABYTES = 512;
+const HANG_MS = 20_000;
+/** The short form sends one input in so many. A prime, so that every wrong value still gets its turn. */
+const STRIDE = isLong ? 1 : 11;
+const postgres = usePostgres();
+
+/** Enough of a good input for the calls outside a store. Each ignores the fields that it does not take. */
+const personalInput = ({ email }) => ({
+  email,
+  password: PASSWORD,
+  currentPassword: PASSWORD,
+  newPassword: PASSWORD,
+  ...{ name: 'Shop', currency: 'USD', timezone: 'UTC', address: 'Here' },
+});
+
+async function goodCall(name, { shop, has }, server) {
+  const { scope } = contract[name];
+  if (scope === 'channel') return [shop.channel, forStore(shop.store.id, CHANNEL_CALLS[name](has))];
+  if (scope !== 'store')
+    return signUp(server).then((person) => [person, personalInput({ email: `new-${person.email}` })]);
+  const [, input = {}] = STORE_CALLS[name];
+  return [shop, typeof input === 'function' ? await input(has) : input];
+}
+
+/** A query string and a form carry only text, so there a wrong value goes as its text. */
+const asText = (json) => (json.startsWith('"') ? JSON.parse(json) : json);
+
+function requestOf(name, good, { place, value, json }) {
+  if (good instanceof FormData) {
+    const form = new FormData();
+    for (const [field, content] of good) form.set(field, content);
+    const text = asText(value);
+    if (place === 'file') form.set('file', new Blob([text]), text.slice(0, 300));
+    else if (place) form.set(place, text);
+    return { method: 'POST', body: place ? form : value };
+  }
+  if (contract[name].method !== 'GET') return { method: 'POST', body: json(), type: 'application/json' };
+  const query = new URLSearchParams(place ? { ...good, [place]: asText(value).slice(0, 2000) } : {});
+  return { query: `?${query}` };
+}
+
+async function send(server, name, caller, { query = '', type, ...request }) {
+  const headers = { ...headersOf(caller), ...(type && { 'content-type': type }) };
+  const answer = await fetch(server.url + pathOf(name) + query, {
+    ...request,
+    headers,
+    signal: AbortSignal.timeout(HANG_MS),
+  });
+  return { status: answer.status, body: await answer.text() };
+}
+
+test.each(['SQLite', 'PostgreSQL'])(
+  'on %s, bad input to every call gives no 5xx, no hang and no change',
+  async (engine) => {
+    const capped = ['prlimit', `--data=${MEMORY_CAP_MEGABYTES << 20}`, ...BUILT_COMMAND];
+    const installation = await install(await postgres.settingsFor(engine), capped);
+    const server = await installation.serve();
+    const people = await Promise.all(Array.from({ length: 5 }, () => signUp(server)));
+    const faults = [];
+    let [turn, sent, slowestMs] = [0, 0, 0];
+
+    async function sendAll(name, caller, good, inputs) {
+      for (const input of inputs) {
+        const started = performance.now();
+        const { status, body } = await send(server, name, caller, requestOf(name, good, input)).catch((error) => ({
+          status: 599,
+          body: String(error.cause ?? error),
+        }));
+        [sent, slowestMs] = [sent + 1, Math.max(slowestMs, performance.now() - started)];
+        const isClear = status === 200 || (status < 500 && JSON.parse(body).message);
+        if (!isClear) faults.push(`${name}, ${input.label}: ${status} ${body.slice(0, 200)}`);
+        if (status === 200 && !input.isRight && contract[name].kind === 'command')
+          console.log('ACCEPTED', name, input.label);
+      }
+    }
+    const settledRows = () =>
+      installation.read(async (db) => {
+        const underWay = db.selectFrom('jobs').select('kind').where('attempts', '>', 0);
+        await expect.poll(() => underWay.execute(), { interval: 5 }).toEqual([]);
+        return JSON.stringify(await everyRow(db));
+      });
+
+    for (const names of groupBy(Object.keys(contract), (name) => name.split('.')[0]).values()) {
+      const store = await furnishedStore(server, people);
+      const calls = [];
+      for (const name of names) {
+        const [caller, good] = await goodCall(name, store, server);
+        const inputs = badInputs(contract[name].input, good instanceof FormData ? {} : good).filter(
+          () => turn++ % STRIDE === 0,
+        );
+        calls.push({ name, caller, good, inputs });
+      }
+      const before = await settledRows();
+      await Promise.all(
+        calls.map(({ name, caller, good, inputs }) =>
+          sendAll(
+            name,
+            caller,
+            good,
+            inputs.filter(({ isRight }) => !isRight),
+          ),
+        ),
+      );
+      if ((await settledRows()) !== before) faults.push(`Bad input to one of ${names.join(', ')} changed the data`);
+      // What the contract allows may change things, so it goes last. It must not break the server either.
+      for (const { name, caller, good, inputs } of calls)
+        await sendAll(
+          name,
+          caller,
+          good,
+          inputs.filter(({ isRight }) => isRight),
+        );
+    }
+
+    expect(faults).toEqual([]);
+    await installation.succeed(['check']);
+    const peakMegabytes = Math.round(
+      /VmHWM:\s+(\d+)/.exec(await readFile(`/proc/${server.pid}/status`, 'utf8'))[1] / 1024,
+    );
+    expect(peakMegabytes).toBeLessThan(MEMORY_CAP_MEGABYTES);
+    const calls = Object.keys(contract).length;
+    console.log(
+      `${engine}: ${sent} inputs to ${calls} calls, slowest ${Math.round(slowestMs)} ms, at most ${peakMegabytes} MB`,
+    );
+  },
+);
