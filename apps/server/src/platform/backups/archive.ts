@@ -7,6 +7,7 @@ import { createGunzip, createGzip } from 'node:zlib';
 import { extract, Header, Pack, ReadEntry } from 'tar';
 import { SQLITE_NAME } from '../database/database';
 import type { FileStore } from '../files/file-store';
+import { unlessMissing } from '../files/folder';
 
 // A backup is a gzipped tar of a data folder: the database as a SQLite file, and the files under `files/`.
 export const FILES = 'files/';
@@ -20,8 +21,9 @@ interface Member {
 async function* membersOf(sqliteFile: string, files: FileStore): AsyncIterable<Member> {
   yield { path: SQLITE_NAME, size: (await stat(sqliteFile)).size, content: createReadStream(sqliteFile) };
   for await (const { key } of files.list()) {
-    const bytes = await files.get(key);
-    yield { path: FILES + key, size: bytes.length, content: [Buffer.from(bytes)] };
+    // An abandoned upload may be pruned between the listing and the reading.
+    const bytes = await files.get(key).catch(unlessMissing);
+    if (bytes) yield { path: FILES + key, size: bytes.length, content: [Buffer.from(bytes)] };
   }
 }
 

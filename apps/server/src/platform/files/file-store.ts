@@ -10,6 +10,7 @@ export interface StoredFile {
 /** Keys are made by the server and never hold a user's text. A file is written once, before any row names it. */
 export interface FileStore {
   put(key: string, bytes: Uint8Array): Promise<void>;
+  /** Rejects with the code ENOENT where there is no such file. */
   get(key: string): Promise<Uint8Array>;
   remove(key: string): Promise<void>;
   /** All files, or those under a folder such as `photos/`. */

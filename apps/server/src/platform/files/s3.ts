@@ -19,16 +19,18 @@ export async function openBucket(bucketUrl: string, credentials: Credentials) {
     retries: 3,
   });
 
-  async function send(method: string, resource: string, body?: Uint8Array) {
-    try {
-      const request = { method, body: body as BodyInit | undefined, signal: AbortSignal.timeout(TIMEOUT_MS) };
-      const response = await client.fetch(bucketUrl + resource, request);
-      const bytes = Buffer.from(await response.arrayBuffer());
-      if (!response.ok) throw new Error(`the storage answered ${response.status} ${fieldOf(String(bytes), 'Code')}`);
-      return bytes;
-    } catch (error) {
-      throw storageLost(error);
-    }
+  async function exchange(method: string, resource: string, body?: Uint8Array) {
+    const request = { method, body: body as BodyInit | undefined, signal: AbortSignal.timeout(TIMEOUT_MS) };
+    const response = await client.fetch(bucketUrl + resource, request);
+    return { response, bytes: Buffer.from(await response.arrayBuffer()) };
+  }
+
+  async function send(...request: Parameters<typeof exchange>) {
+    const { response, bytes } = await exchange(...request).catch((error) => Promise.reject(storageLost(error)));
+    if (response.ok) return bytes;
+    const reason = fieldOf(String(bytes), 'Code');
+    const error = new Error(`the storage answered ${response.status} ${reason}`);
+    throw reason === 'NoSuchKey' ? Object.assign(error, { code: 'ENOENT' }) : storageLost(error);
   }
 
   const listing = async (query: Record<string, string>) =>
