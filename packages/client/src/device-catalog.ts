@@ -16,10 +16,10 @@ interface Entry {
 }
 
 function entryOf(variant: ListedVariant): Entry {
-  const { productName, optionValues, category, sku, barcode } = variant;
+  const { productName, optionValues, category, sku, originalSku, barcode } = variant;
   // Many shops use the UPC as the SKU, so that is read as a barcode too.
   const codes = [skuKey(sku), barcodeKey(sku), ...(barcode ? [barcodeKey(barcode)] : [])];
-  return { variant, codes, text: foldLoosely([productName, ...optionValues, category, sku, barcode].join(' ')) };
+  return { variant, codes, text: foldLoosely([productName, ...optionValues, category, sku, originalSku, barcode].join(' ')) };
 }
 
 /**
@@ -30,6 +30,7 @@ export class DeviceCatalog {
   /** True once it has caught up with the server at least once. */
   isComplete = false;
   private readonly entries = new Map<string, Entry>();
+  private readonly byCode = new Map<string, Set<Entry>>();
   private readonly inTurn = takingTurns();
   private readonly prefix: string;
   private cursor: string | null = null;
@@ -49,7 +50,7 @@ export class DeviceCatalog {
       const saved = await readAll<Changes & { isWhole: boolean }>(this.storage, this.prefix);
       for (const [, changes] of saved) {
         // Older keys may have outlived a crash or another tab, and must not bring back what was deleted since.
-        if (changes.isWhole) this.entries.clear();
+        if (changes.isWhole) for (const id of this.entries.keys()) this.remove(id);
         this.apply(changes);
       }
       this.savedKeys = saved.map(([key]) => key);
@@ -89,19 +90,29 @@ export class DeviceCatalog {
   }
 
   lookUp(code: string): ListedVariant[] {
-    const [asSku, asBarcode] = [skuKey(code), barcodeKey(code)];
-    return [...this.entries.values()]
-      .filter(({ codes }) => codes.includes(asSku) || codes.includes(asBarcode))
-      .map(({ variant }) => variant);
+    const found = [skuKey(code), barcodeKey(code)].flatMap((key) => [...(this.byCode.get(key) ?? [])]);
+    return [...new Set(found)].map(({ variant }) => variant);
   }
 
   private apply({ variants, cursor, hasMore }: Changes) {
     for (const variant of variants) {
-      if (variant.archived) this.entries.delete(variant.id);
-      else this.entries.set(variant.id, entryOf(variant));
+      this.remove(variant.id);
+      if (!variant.archived) this.add(entryOf(variant));
     }
     this.cursor = cursor;
     this.isComplete ||= !hasMore;
+  }
+
+  private add(entry: Entry) {
+    this.entries.set(entry.variant.id, entry);
+    for (const code of entry.codes) this.byCode.set(code, (this.byCode.get(code) ?? new Set<Entry>()).add(entry));
+  }
+
+  private remove(id: string) {
+    const entry = this.entries.get(id);
+    if (!entry) return;
+    this.entries.delete(id);
+    for (const code of entry.codes) this.byCode.get(code)?.delete(entry);
   }
 
   /** If the device is full, the till goes on from memory. Nothing more is saved then, so the log has no gap. */

@@ -17,7 +17,7 @@ export {
   type Recall,
 } from './pipeline/feature';
 export { StartError, type Settings } from './settings';
-export { csvAnswer, money, toCsv, type Cell } from './csv';
+export { csvAnswer, money, toCsv, yesNo, type Cell } from './csv';
 export { workerPool, type Refused } from './workers';
 export type { FileStore } from './files/file-store';
 export type { Mailer } from './mail';

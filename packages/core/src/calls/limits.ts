@@ -14,7 +14,13 @@ export const LIMITS = {
   photoPixels: 50_000_000,
   fileBytes: 20 * MEGABYTE,
   fileRows: 50_000,
+  fileColumns: 1_000,
+  /** Blank ones included. A spreadsheet can save this many. */
+  sheetRows: 1_048_576,
+  sheetCells: 10_000_000,
+  workbookBytes: 64 * MEGABYTE,
   importRows: 2_000,
+  productsPerChange: 200,
   messageCharacters: 4_000,
   draftLines: 100,
   periodDays: 1_100,

@@ -17,6 +17,7 @@ import { repeatedPositions } from '../collections/index';
 import { listedVariant, variant } from '../stock/index';
 import { fold } from '../text/index';
 import { MAX_SKU_LENGTH, skuKey } from './codes';
+import { optionsKey } from './options';
 
 export const product = z.object({
   id: z.string(),
@@ -35,13 +36,16 @@ export const product = z.object({
 });
 export type Product = z.infer<typeof product>;
 
+export const MAX_TEXT_LENGTH = { name: 120, description: 5000, category: 60, optionName: 40, optionValue: 60 };
+
 /** Each field's rules, shared by the API, the editor and the import. */
 export const productFields = {
-  name: text('The name', 120),
-  description: optionalText('The description', 5000),
-  category: optionalText('The category', 60),
-  optionName: text('An option’s name', 40),
-  optionValue: text('An option’s value', 60),
+  name: text('The name', MAX_TEXT_LENGTH.name),
+  description: optionalText('The description', MAX_TEXT_LENGTH.description).overwrite((typed) => typed.replace(/\r\n?/g, '\n')),
+  category: optionalText('The category', MAX_TEXT_LENGTH.category),
+  optionName: text('An option’s name', MAX_TEXT_LENGTH.optionName),
+  optionValue: text('An option’s value', MAX_TEXT_LENGTH.optionValue),
+  originalSku: optionalText('The original SKU', 200),
   sku: text('The SKU', MAX_SKU_LENGTH).regex(/^\S*$/, 'A SKU cannot contain spaces.'),
   barcode: optionalText('The barcode', 80),
   priceCents: amount('The price'),
@@ -104,12 +108,34 @@ function checkVariantsFit({ optionNames, variants }: ProductDraft, context: z.Re
     report('Each variant needs one value for each option.', 'variants', at, 'optionValues');
   });
   if (optionNames.length === 0) return;
-  for (const at of repeatedPositions(variants.map(({ optionValues }) => fold(optionValues.join('\n'))))) {
+  for (const at of repeatedPositions(variants.map(({ optionValues }) => optionsKey(optionValues)))) {
     report('Two variants cannot have the same options.', 'variants', at, 'optionValues');
   }
 }
 
-const search = optionalText('The search', 200).nullish();
+export const percentChange = z
+  .number('Enter a percent.')
+  .min(-100, 'A price can fall by at most 100%.')
+  .max(1000, 'A price can rise by at most 1,000%.')
+  .refine((percent) => Number(percent.toFixed(2)) === percent, 'A percent can have at most 2 decimals.');
+
+const bulkChange = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('category'), category: productFields.category }),
+  z.object({ kind: z.literal('taxRate'), taxRateId: id.nullable() }),
+  z.object({ kind: z.literal('threshold'), lowStockThreshold: productFields.lowStockThreshold }),
+  z.object({ kind: z.literal('priceByAmount'), cents: wholeNumber('The change', -LIMITS.amountCents, LIMITS.amountCents) }),
+  z.object({ kind: z.literal('priceByPercent'), percent: percentChange }),
+]);
+export type BulkChange = z.output<typeof bulkChange>;
+
+const productFilter = z.object({
+  search: optionalText('The search', 200).nullish(),
+  category: productFields.category.nullish(),
+  lowStock: z.boolean().default(false),
+  archived: z.boolean().default(false),
+});
+export type ProductFilter = z.input<typeof productFilter>;
+
 const productIds = z.object({ ids: z.array(id).min(1).max(LIMITS.importRows) });
 const catalogQuery = { scope: 'store', permission: PRODUCT_READERS, topics: ['catalog', 'stock'] } as const;
 const catalogCommand = { scope: 'store', permission: 'catalog', queueable: false } as const;
@@ -126,15 +152,18 @@ export const catalogCalls = {
   }),
   'products.archive': command({ ...catalogCommand, input: productIds, output: nothing }),
   'products.restore': command({ ...catalogCommand, input: productIds, output: nothing }),
+  /** A product is skipped, and named, where one of its prices would fall below zero or pass the limit. */
+  'products.change': command({
+    ...catalogCommand,
+    input: z.object({ ids: z.array(id).min(1).max(LIMITS.productsPerChange), change: bulkChange }),
+    output: z.object({ changed: z.int(), skipped: z.array(z.object({ id: z.string(), name: z.string() })) }),
+  }),
+  /** All that match, to be changed some at a time. */
+  'products.ids': query({ ...catalogQuery, permission: 'catalog', input: productFilter, output: z.object({ ids: z.array(z.string()) }) }),
   'products.get': query({ ...catalogQuery, input: z.object({ id }), output: product }),
   'products.list': query({
     ...catalogQuery,
-    input: pageInput.extend({
-      search,
-      category: productFields.category.nullish(),
-      lowStock: z.boolean().default(false),
-      archived: z.boolean().default(false),
-    }),
+    input: pageInput.extend(productFilter.shape),
     output: page(product),
   }),
   'products.categories': query({

@@ -2,3 +2,4 @@ export * from './codes';
 export * from './contract';
 export * from './options';
 export * from './variants';
+export * from './bulk';

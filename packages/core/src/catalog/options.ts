@@ -1,3 +1,8 @@
+import { fold } from '../text/index';
+
+/** Two variants have the same options where their keys are the same. */
+export const optionsKey = (optionValues: readonly string[]) => fold(optionValues.join('\n'));
+
 /** An option while it is being edited. The key stays the same when the name changes. */
 export interface OptionDraft {
   key: string;

@@ -6,8 +6,8 @@ import type { Product } from './contract';
 export function variantsMatching(product: Product, search: string): ListedVariant[] {
   const { name: productName, category, taxRateId, archived, photoIds, variants } = product;
   const words = searchWords(search);
-  const matching = variants.filter(({ sku, barcode, optionValues }) => {
-    const text = foldLoosely([productName, category, sku, barcode, ...optionValues].join(' '));
+  const matching = variants.filter(({ sku, originalSku, barcode, optionValues }) => {
+    const text = foldLoosely([productName, category, sku, originalSku, barcode, ...optionValues].join(' '));
     return words.every((word) => text.includes(word));
   });
   return matching.map((variant) => ({

@@ -1,3 +1,2 @@
 export * from './contract';
-export * from './products';
-export * from './rows';
+export * from './fields';

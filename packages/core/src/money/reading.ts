@@ -1,3 +1,4 @@
+import { memoize } from '../collections/index';
 import { decimalsOf } from './currencies';
 
 export type Reading = { value: number } | { error: string };
@@ -44,9 +45,16 @@ export function readNumber(text: string, decimals: number, knownMark?: DecimalMa
   };
 }
 
+/** Currency signs that are spelled with letters. */
+const LETTER_SIGNS = 'kr|zł|Kč|Ft|lei|лв|руб|р|грн|Fr|Rs|Rp|RM|R|TL|Ksh|円|元|원|บาท';
+
+const signsOf = memoize((currency: string) => {
+  const sign = `(?:[A-Z]{0,2}\\p{Sc}|(?:${currency}|${LETTER_SIGNS})\\.?)`;
+  return new RegExp(`^${sign}|${sign}$`, 'giu');
+});
+
 /** An amount in minor units. A currency sign or the store's own code may stand beside it. */
 export function readAmount(text: string, currency: string, knownMark?: DecimalMark): Reading {
-  const sign = `(?:\\p{Sc}|${currency})`;
-  const bare = text.trim().replace(new RegExp(`^${sign}|${sign}$`, 'iu'), '');
-  return readNumber(bare.trim() || text, decimalsOf(currency), knownMark);
+  const bare = text.trim().replace(signsOf(currency), '');
+  return readNumber(/\d/.test(bare) ? bare.trim() : text, decimalsOf(currency), knownMark);
 }

@@ -10,6 +10,8 @@ export const variant = z.object({
   id: z.string(),
   productId: z.string(),
   sku: z.string(),
+  /** What an imported file had, where the SKU had to be mended. A search still finds it. */
+  originalSku: z.string().nullable(),
   barcode: z.string().nullable(),
   optionValues: z.array(z.string()),
   priceCents: z.int(),

@@ -1,8 +1,8 @@
-import { notFound, type Page, type PageInput, type ParsedInput } from '@retail-merchant/core';
-import { barcodeKey, skuKey, type Product } from '@retail-merchant/core/catalog';
+import { notFound, type Page, type PageInput } from '@retail-merchant/core';
+import { barcodeKey, skuKey, type Product, type ProductFilter } from '@retail-merchant/core/catalog';
 import { groupBy } from '@retail-merchant/core/collections';
 import { photoUrl } from '@retail-merchant/core/photos';
-import { searchWords } from '@retail-merchant/core/text';
+import { searchWords, sortKey } from '@retail-merchant/core/text';
 import type { InferResult } from 'kysely';
 import {
   containsText,
@@ -53,18 +53,25 @@ async function presentProducts(context: StoreReading, rows: InferResult<ReturnTy
   });
 }
 
+export async function loadProducts(context: StoreReading, ids: string[]): Promise<Product[]> {
+  return presentProducts(context, await productsOf(context).where('p.id', 'in', ids).execute());
+}
+
+/** The products on sale whose names sort the same as one of these. */
+export async function productIdsNamed(context: StoreReading, names: string[]): Promise<string[]> {
+  const named = matching(context, {}).clearSelect().select('p.id').where('p.sortName', 'in', names.map(sortKey));
+  return (await named.execute()).map(({ id }) => id);
+}
+
 export async function loadProduct(context: StoreReading, id: string): Promise<Product> {
-  const [product] = await presentProducts(context, await productsOf(context).where('p.id', '=', id).execute());
+  const [product] = await loadProducts(context, [id]);
   if (!product) throw notFound('product');
   return product;
 }
 
 export const recallProduct: Recall<StoreReading, Product> = { keep: (product) => product.id, answer: loadProduct };
 
-export async function findProducts(
-  context: StoreReading,
-  filter: PageInput & Partial<ParsedInput<'products.list'>>,
-): Promise<Page<Product>> {
+function matching(context: StoreReading, filter: ProductFilter) {
   const { db, store } = context;
   let query = productsOf(context).where('p.archived', '=', flag(filter.archived ?? false));
   for (const word of searchWords(filter.search ?? '')) query = query.where(containsText('p.searchText', word));
@@ -76,13 +83,22 @@ export async function findProducts(
       stockedVariants(db, store.id).clearSelect().select('v.productId').where(isLowStock),
     );
   }
-  const page = await paginate(query, filter, { by: { 'p.sortName': 'text', 'p.id': 'text' } });
+  return query;
+}
+
+export async function findProducts(context: StoreReading, filter: PageInput & ProductFilter): Promise<Page<Product>> {
+  const page = await paginate(matching(context, filter), filter, { by: { 'p.sortName': 'text', 'p.id': 'text' } });
   return { ...page, items: await presentProducts(context, page.items) };
 }
 
 export const getProduct = handle('products.get', (context, { id }) => loadProduct(context, id));
 
 export const listProducts = handle('products.list', findProducts);
+
+export const listProductIds = handle('products.ids', async (context, filter) => {
+  const all = matching({ ...context, db: context.services.longReader }, filter).clearSelect().select('p.id');
+  return { ids: (await all.execute()).map(({ id }) => id) };
+});
 
 export const listCategories = handle('products.categories', async (context, input) => {
   const categories = productsOf(context)

@@ -9,12 +9,15 @@ export function describeTakenSku({ sku, productName, onSale }: ListedVariantRow)
   return `The SKU ${sku} belongs to a deleted item of ${productName}. Restore that, or pick another SKU.`;
 }
 
+export function requireTaxRate({ store }: StoreReading, taxRateId: string | null | undefined) {
+  if (!taxRateId || store.tax.rates.some((rate) => rate.id === taxRateId)) return;
+  throw invalid('That tax rate could not be found.', 'taxRateId');
+}
+
 /** The rules of a draft that only the database can judge. */
 export async function checkAgainstStore(context: StoreWriting, draft: ProductDraft, ownProductId?: string) {
   await claimPhotos(context, 'product', draft.photoIds);
-  if (draft.taxRateId && !context.store.tax.rates.some((rate) => rate.id === draft.taxRateId)) {
-    throw invalid('That tax rate could not be found.', 'taxRateId');
-  }
+  requireTaxRate(context, draft.taxRateId);
   const keys = draft.variants.map(({ sku }) => skuKey(sku));
   const holders = await findVariants(context, 'skuKey', keys);
   refuseTakenSkus(

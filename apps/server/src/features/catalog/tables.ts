@@ -24,6 +24,7 @@ export interface CatalogVariantRow {
   position: number;
   sku: string;
   skuKey: string;
+  originalSku: string | null;
   barcode: string | null;
   barcodeKey: string | null;
   optionValues: Json<string[]>;

@@ -1,6 +1,6 @@
-import { conflict } from '@retail-merchant/core';
+import { conflict, type ParsedInput } from '@retail-merchant/core';
 import { searchWords } from '@retail-merchant/core/text';
-import { containsText, handle, paginate } from '../../platform/index';
+import { containsText, handle, paginate, type StoreReading } from '../../platform/index';
 import {
   changeCustomer,
   presentCustomer,
@@ -14,7 +14,7 @@ import {
 
 const PHONE_LIKE = /^[\d\s()+.-]*\d{3}[\d\s()+.-]*$/;
 
-export const listCustomers = handle('customers.list', async ({ db, store }, { search, ...input }) => {
+export async function findCustomers({ db, store }: StoreReading, { search, ...input }: ParsedInput<'customers.list'>) {
   // A number is kept in E.164, but typed with its spaces and its leading zero.
   const words =
     search && PHONE_LIKE.test(search) ? [search.replace(/\D/g, '').replace(/^0+/, '')] : searchWords(search ?? '');
@@ -22,7 +22,9 @@ export const listCustomers = handle('customers.list', async ({ db, store }, { se
   for (const word of words) matching = matching.where(containsText('c.searchText', word));
   const page = await paginate(matching, input, { by: { 'c.sortName': 'text', 'c.id': 'text' } });
   return { ...page, items: page.items.map(presentCustomer) };
-});
+}
+
+export const listCustomers = handle('customers.list', findCustomers);
 
 export const getCustomer = handle('customers.get', (context, { id }) => loadCustomer(context, id));
 

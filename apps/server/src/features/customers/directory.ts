@@ -65,22 +65,37 @@ export const newCustomer = ({ store }: StoreReading, name: string): Customer => 
   textsStopped: false,
 });
 
-export async function writeCustomer(tx: StoreWriting, customer: Customer): Promise<Customer> {
-  const { name, phone, email } = customer;
-  const row = {
+export async function writeCustomers(tx: StoreWriting, customers: readonly Customer[]) {
+  const rows = customers.map((customer) => ({
     ...customer,
     acceptsOffers: flag(customer.acceptsOffers),
     textsStopped: flag(customer.textsStopped),
-    sortName: sortKey(name),
-    searchText: foldLoosely([name, phone, email].join(' ')),
+    sortName: sortKey(customer.name),
+    searchText: foldLoosely([customer.name, customer.phone, customer.email].join(' ')),
     createdAt: tx.now,
-  };
-  await upsertRows(tx.db, 'customers', [row], {
+  }));
+  await upsertRows(tx.db, 'customers', rows, {
     key: ['storeId', 'id'],
     replace: ['name', 'phone', 'email', 'acceptsOffers', 'textsStopped', 'sortName', 'searchText'],
   });
   tx.announce('customers');
+}
+
+export async function writeCustomer(tx: StoreWriting, customer: Customer): Promise<Customer> {
+  await writeCustomers(tx, [customer]);
   return customer;
+}
+
+/** Those who have the phone or the email of one of these people, or the name of one who has neither. */
+export async function findCustomersLike({ db, store }: StoreReading, people: Pick<Customer, 'name' | 'phone' | 'email'>[]) {
+  const wanted = {
+    phone: people.flatMap(({ phone }) => phone ?? []),
+    email: people.flatMap(({ email }) => email ?? []),
+    sortName: people.flatMap(({ name, phone, email }) => (phone || email ? [] : sortKey(name))),
+  };
+  const withAny = (column: keyof typeof wanted) => customersOf(db, store.id).where(column, 'in', wanted[column]);
+  const rows = await withAny('phone').union(withAny('email')).union(withAny('sortName')).execute();
+  return rows.map(presentCustomer);
 }
 
 export async function changeCustomer(

@@ -1,12 +1,14 @@
-import type { PreviewRow } from '@retail-merchant/core/imports';
 import type { Json } from '../../platform/index';
+
+export type ImportKind = 'products' | 'customers';
 
 interface ImportPartRow {
   storeId: string;
   importId: string;
   part: number;
-  /** With the file's own errors only. The store's SKUs are checked anew at commit. */
-  rows: Json<PreviewRow[]>;
+  kind: ImportKind;
+  /** The part as it was read or, once it is committed, only the lines of its file of errors. */
+  rows: Json<unknown>;
   committedAt: string | null;
   createdAt: string;
 }

@@ -2,7 +2,7 @@ import type { Feature } from '../../platform/index';
 import { adjustStock } from './commands';
 import { getVariants, listMovements, recountList } from './queries';
 
-export { logStockChange } from './activity';
+export { logStockChange, stockChangeEntry } from './activity';
 export { StockLedger, type Level } from './ledger';
 export { isLowStock, needsRecount } from './queries';
 export {

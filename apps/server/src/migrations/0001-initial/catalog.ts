@@ -34,6 +34,7 @@ export async function catalogTables(schema: Schema) {
       position: 'integer',
       sku: 'text',
       skuKey: 'text',
+      originalSku: 'text?',
       barcode: 'text?',
       barcodeKey: 'text?',
       optionValues: 'text',

@@ -1,0 +1,48 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { bestReading, HEADER_SEARCH_ROWS, notATable, startTable, unreadable } from './table';
+import type { KnowsName, Table } from './table';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const OPENING_BYTES = 32 * 1024;
+const LARGE_BYTES = 512 * 1024;
+
+function decode(bytes: Uint8Array, judgedBy: Uint8Array): string {
+  const encoding = chardet.detect(judgedBy) ?? '';
+  if (!iconv.encodingExists(encoding)) throw notATable();
+  return iconv.decode(Buffer.from(bytes), encoding);
+}
+
+export function readCsv(bytes: Uint8Array, knows: KnowsName): Table {
+  // Judging a large file's encoding takes seconds, so a rough reading comes first, to refuse it quickly.
+  if (bytes.length > LARGE_BYTES) parse(decode(bytes, bytes.subarray(0, OPENING_BYTES)), knows);
+  return parse(decode(bytes, bytes), knows);
+}
+
+function parse(text: string, knows: KnowsName): Table {
+  // Splitting at LF also reads CRLF and a mix of the two, since cells are trimmed.
+  const newline = /\r*\n|\r/.exec(text)?.[0] === '\r' ? '\r' : '\n';
+  const opening = text.slice(0, LARGE_BYTES);
+  const { delimiter, header } = bestReading(
+    DELIMITERS.map((delimiter) => ({
+      delimiter,
+      rows: Papa.parse<string[]>(opening, { delimiter, newline, fastMode: false, preview: HEADER_SEARCH_ROWS }).data,
+    })),
+    knows,
+  );
+  const { table, add } = startTable(header);
+  Papa.parse<string[]>(`${text}${newline}`, {
+    delimiter,
+    newline,
+    fastMode: false,
+    step({ data, errors }) {
+      const row = add(data);
+      if (errors.length === 0 || row < 1) return;
+      throw unreadable(
+        `Row ${row} has a quotation mark that is not closed, so the rows after it cannot be told apart. Inside quotes, write " twice.`,
+      );
+    },
+  });
+  return table;
+}

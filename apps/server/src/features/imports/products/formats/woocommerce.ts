@@ -1,0 +1,55 @@
+import { firstCategory, OPTION_NUMBERS, optionColumns, skip, type Format, type SourceRow } from '../format';
+
+const isOfType = ({ cells }: SourceRow, type: RegExp) => type.test(cells.type ?? '');
+
+/** The merchant picks which columns to export, so few can be counted on. */
+export const wooCommerce: Format = {
+  name: 'WooCommerce',
+  signature: ['name', 'price', ['id', 'type', 'parent', 'sold']],
+  repairs: true,
+  blankStockIsUntracked: true,
+  columns: {
+    id: ['ID'],
+    type: ['Type'],
+    parent: ['Parent'],
+    sold: ['Published', 'In stock?'],
+    name: ['Name'],
+    description: ['Description', 'Short description'],
+    category: ['Categories'],
+    sku: ['SKU'],
+    barcode: ['GTIN, UPC, EAN, or ISBN'],
+    price: ['Regular price'],
+    cost: ['Cost of goods'],
+    stock: ['Stock'],
+    threshold: ['Low stock amount'],
+    ...optionColumns('Attribute # name', 'Attribute # value(s)'),
+  },
+  translate(rows) {
+    const parents = new Map<string | undefined, SourceRow>();
+    for (const row of rows.filter(({ cells }) => !cells.parent)) {
+      parents.set(`id:${row.cells.id}`, row);
+      if (row.cells.sku && !parents.has(row.cells.sku)) parents.set(row.cells.sku, row);
+    }
+    const named = new Set(rows.map(({ cells }) => parents.get(cells.parent)));
+
+    for (const row of rows) {
+      const { cells } = row;
+      const parent = parents.get(cells.parent);
+      cells.category = firstCategory(cells.category);
+      if (cells.stock === 'parent') {
+        cells.stock = '';
+        row.notes.push('Its stock was counted on the parent product, so it is not tracked.');
+      }
+      if (parent) {
+        Object.assign(cells, { handle: String(parent.row), name: parent.cells.name, description: '', category: '' });
+        continue;
+      }
+      // Only a variation's attributes are options. Any other product's merely describe it.
+      for (const number of OPTION_NUMBERS) cells[`option${number}`] = '';
+      cells.handle = String(row.row);
+      if (named.has(row)) skip(row, 'This is a parent row. Its variations are imported as one product.');
+      else if (isOfType(row, /variable/)) skip(row, 'This is a parent row, and the file has none of its variations.');
+      else if (isOfType(row, /grouped/)) skip(row, 'This row only groups other products, which come in by themselves.');
+    }
+  },
+};

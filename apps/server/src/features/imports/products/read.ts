@@ -1,0 +1,72 @@
+import { groupBy } from '@retail-merchant/core/collections';
+import { fold } from '@retail-merchant/core/text';
+import { firstRemarks } from '../files/cells';
+import { describeColumns, rowsByField, type Mapping, type Places } from '../files/columns';
+import { inParts, type FileReading } from '../files/file-reading';
+import { readTable } from '../files/read-table';
+import { readDetails } from './details';
+import type { FileProduct, ProductChoices, ProductPart } from './file-product';
+import { hasOptions, OPTION_NUMBERS, type Field, type SourceRow } from './format';
+import { checkOptions, mendOptions, optionsIn } from './options';
+import { knowsProductColumn, recognise } from './recognise';
+import { checkSkus, mendSkus } from './skus';
+import { decimalMarkOf, readVariant } from './variants';
+
+export interface ProductFile {
+  bytes: Uint8Array;
+  currency: string;
+  mapping: Mapping | undefined;
+  location: string | undefined;
+  choices: ProductChoices;
+}
+
+/** Without a handle, rows that share a name and have options are one product, and any other row stands alone. */
+function productOf(source: SourceRow) {
+  const { handle, name } = source.cells;
+  return name && (handle || hasOptions(source)) ? `${handle ?? ''}\n${fold(name)}` : source;
+}
+
+/** A matched column called Size holds an option of that name. */
+function nameOptionsAfterColumns(sources: SourceRow[], header: string[], places: Places<Field>) {
+  for (const number of OPTION_NUMBERS) {
+    const name = header[places.get(`option${number}`)?.[0] ?? -1];
+    if (name && !/^(option|column)/i.test(name)) for (const { cells } of sources) cells[`optionName${number}`] = name;
+  }
+}
+
+/** Reads any format's products, and finds every error that the file shows by itself. */
+export async function readProducts(file: ProductFile): Promise<FileReading<ProductPart>> {
+  const table = await readTable(file.bytes, knowsProductColumn);
+  const { format, places, locations, location } = recognise(table.header, file);
+  const { repairs, blankStockIsUntracked = false } = format;
+  const sources = rowsByField(table, places).map((row) => ({ ...row, ...firstRemarks(row), isSkipped: false }));
+  format.translate?.(sources);
+  if (format.name === null) nameOptionsAfterColumns(sources, table.header, places);
+
+  const conventions = {
+    repairs,
+    currency: file.currency,
+    decimalMark: decimalMarkOf(sources, format.decimalMark ?? table.decimalMark),
+    // The HTML reader is slow to load, and many files have no use for it.
+    toPlainText: repairs && places.has('description') ? (await import('./plain-text')).toPlainText : String,
+  };
+  const products = [...groupBy(sources, productOf).values()].flatMap((siblings): FileProduct[] => {
+    const details = { ...readDetails(siblings, conventions), joinsByName: !siblings[0]?.cells.handle };
+    const read = siblings.map((source) => ({ row: readVariant(source, conventions), options: optionsIn(source) }));
+    const skipped = read.filter(({ row }) => row.isSkipped).map(({ row }) => row);
+    return [
+      ...(repairs ? mendOptions : checkOptions)(read.filter(({ row }) => !row.isSkipped)),
+      ...(skipped.length > 0 ? [{ optionNames: [], rows: skipped }] : []),
+    ].map((variants, at) => ({ ...details, ...variants, joinsByName: details.joinsByName && at === 0 }));
+  });
+  (repairs ? mendSkus : checkSkus)(products);
+
+  return {
+    layout: { format: format.name, ...describeColumns(table, places), locations, location },
+    parts: inParts(
+      products,
+      ({ rows }) => rows.length,
+      (part) => ({ products: part, choices: file.choices, blankStockIsUntracked }),
+    ),
+  };
+}
