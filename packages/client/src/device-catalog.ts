@@ -19,7 +19,11 @@ function entryOf(variant: ListedVariant): Entry {
   const { productName, optionValues, category, sku, originalSku, barcode } = variant;
   // Many shops use the UPC as the SKU, so that is read as a barcode too.
   const codes = [skuKey(sku), barcodeKey(sku), ...(barcode ? [barcodeKey(barcode)] : [])];
-  return { variant, codes, text: foldLoosely([productName, ...optionValues, category, sku, originalSku, barcode].join(' ')) };
+  return {
+    variant,
+    codes,
+    text: foldLoosely([productName, ...optionValues, category, sku, originalSku, barcode].join(' ')),
+  };
 }
 
 /**

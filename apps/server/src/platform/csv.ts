@@ -11,11 +11,16 @@ export const yesNo = (value: boolean | null) => (value === null ? null : value ?
 // A plain negative number is no formula. An apostrophe is guarded too, so that dropping one from the front always gives the text back.
 const COULD_BE_A_FORMULA = /^(?!-\d+(\.\d+)?$)['=+\-@\t\r\n＝＋－＠]/;
 
-/** With a byte order mark, without which Excel misreads accents. */
-export const toCsv = (rows: readonly (readonly Cell[])[]) =>
-  `\uFEFF${Papa.unparse(rows as Cell[][], { escapeFormulae: COULD_BE_A_FORMULA })}\r\n`;
+type Rows = readonly (readonly Cell[])[];
 
-export const csvAnswer = (name: string, rows: readonly (readonly Cell[])[]) => ({
+/** Rows to follow those of `toCsv`. */
+export const csvLines = (rows: Rows) =>
+  rows.length === 0 ? '' : `${Papa.unparse(rows as Cell[][], { escapeFormulae: COULD_BE_A_FORMULA })}\r\n`;
+
+/** With a byte order mark, without which Excel misreads accents. */
+export const toCsv = (rows: Rows) => `\uFEFF${csvLines(rows)}`;
+
+export const csvAnswer = (name: string, rows: Rows) => ({
   fileName: `${name}.csv`,
   csv: toCsv(rows),
 });

@@ -66,6 +66,12 @@ export const file = z.custom<FileContent>(
   'Attach a file in the field “file”.',
 );
 
+/** A download that is sent as it is made, because it may be larger than memory. */
+export interface FileStream extends Omit<FileContent, 'bytes'> {
+  chunks: AsyncIterable<Uint8Array>;
+}
+export const fileStream = z.custom<FileStream>();
+
 /** A table for a spreadsheet, with the name to save it under. */
 export const csvFile = z.object({ fileName: z.string(), csv: z.string() });
 

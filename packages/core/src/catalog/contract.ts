@@ -41,7 +41,9 @@ export const MAX_TEXT_LENGTH = { name: 120, description: 5000, category: 60, opt
 /** Each field's rules, shared by the API, the editor and the import. */
 export const productFields = {
   name: text('The name', MAX_TEXT_LENGTH.name),
-  description: optionalText('The description', MAX_TEXT_LENGTH.description).overwrite((typed) => typed.replace(/\r\n?/g, '\n')),
+  description: optionalText('The description', MAX_TEXT_LENGTH.description).overwrite((typed) =>
+    typed.replace(/\r\n?/g, '\n'),
+  ),
   category: optionalText('The category', MAX_TEXT_LENGTH.category),
   optionName: text('An option’s name', MAX_TEXT_LENGTH.optionName),
   optionValue: text('An option’s value', MAX_TEXT_LENGTH.optionValue),
@@ -123,7 +125,10 @@ const bulkChange = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('category'), category: productFields.category }),
   z.object({ kind: z.literal('taxRate'), taxRateId: id.nullable() }),
   z.object({ kind: z.literal('threshold'), lowStockThreshold: productFields.lowStockThreshold }),
-  z.object({ kind: z.literal('priceByAmount'), cents: wholeNumber('The change', -LIMITS.amountCents, LIMITS.amountCents) }),
+  z.object({
+    kind: z.literal('priceByAmount'),
+    cents: wholeNumber('The change', -LIMITS.amountCents, LIMITS.amountCents),
+  }),
   z.object({ kind: z.literal('priceByPercent'), percent: percentChange }),
 ]);
 export type BulkChange = z.output<typeof bulkChange>;
@@ -159,7 +164,12 @@ export const catalogCalls = {
     output: z.object({ changed: z.int(), skipped: z.array(z.object({ id: z.string(), name: z.string() })) }),
   }),
   /** All that match, to be changed some at a time. */
-  'products.ids': query({ ...catalogQuery, permission: 'catalog', input: productFilter, output: z.object({ ids: z.array(z.string()) }) }),
+  'products.ids': query({
+    ...catalogQuery,
+    permission: 'catalog',
+    input: productFilter,
+    output: z.object({ ids: z.array(z.string()) }),
+  }),
   'products.get': query({ ...catalogQuery, input: z.object({ id }), output: product }),
   'products.list': query({
     ...catalogQuery,

@@ -1,4 +1,5 @@
 import { notFound } from '@retail-merchant/core';
+import { CUSTOM_PRODUCT_ID } from '@retail-merchant/core/orders';
 import { flag, handle, type StoreWriting } from '../../platform/index';
 import { stockedVariants, StockLedger } from '../stock/index';
 
@@ -9,7 +10,7 @@ async function setArchived(tx: StoreWriting, ids: string[], archived: boolean) {
     .where('storeId', '=', tx.store.id)
     .where('id', 'in', ids)
     .executeTakeFirstOrThrow();
-  if (Number(numUpdatedRows) !== new Set(ids).size) throw notFound('product');
+  if (Number(numUpdatedRows) !== new Set(ids).size || ids.includes(CUSTOM_PRODUCT_ID)) throw notFound('product');
 
   const ledger = new StockLedger(tx);
   const variants = stockedVariants(tx.db, tx.store.id).where('v.productId', 'in', ids).where('v.retired', '=', 0);

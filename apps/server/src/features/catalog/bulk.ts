@@ -1,5 +1,6 @@
 import { notFound } from '@retail-merchant/core';
 import { changedPrice, productFields, type BulkChange } from '@retail-merchant/core/catalog';
+import { CUSTOM_PRODUCT_ID } from '@retail-merchant/core/orders';
 import { handle } from '../../platform/index';
 import { applyEdits, editOf, type ProductEdit } from './edits';
 import { loadProducts } from './queries';
@@ -22,9 +23,12 @@ const hasFitPrices = ({ variants }: ProductEdit) =>
 export const changeProducts = handle('products.change', async (tx, { ids, change }) => {
   if (change.kind === 'taxRate') requireTaxRate(tx, change.taxRateId);
   const products = await loadProducts(tx, ids);
-  if (products.length !== new Set(ids).size) throw notFound('product');
+  if (products.length !== new Set(ids).size || ids.includes(CUSTOM_PRODUCT_ID)) throw notFound('product');
   const edits = products.map((product) => withChange(editOf(product), change));
   const fit = edits.filter(hasFitPrices);
   await applyEdits(tx, fit);
-  return { changed: fit.length, skipped: edits.filter((edit) => !hasFitPrices(edit)).map(({ id, name }) => ({ id, name })) };
+  return {
+    changed: fit.length,
+    skipped: edits.filter((edit) => !hasFitPrices(edit)).map(({ id, name }) => ({ id, name })),
+  };
 });

@@ -3,7 +3,7 @@ import { repeatedPositions } from '@retail-merchant/core/collections';
 import { CUSTOM_PRODUCT_ID, CUSTOM_VARIANT_IDS, isCustom, type CustomItem } from '@retail-merchant/core/orders';
 import { insertRows, type Flag, type StoreWriting } from '../../platform/index';
 import { findVariants, loadVariants, StockLedger } from '../stock/index';
-import { productColumns, variantRow } from './rows';
+import { productRow, variantRow } from './rows';
 
 /** Neither on sale nor deleted, so that both lists leave it out. */
 const UNLISTED = 2 as Flag;
@@ -12,10 +12,8 @@ const UNLISTED = 2 as Flag;
 async function provideCustomVariants(tx: StoreWriting) {
   if ((await findVariants(tx, 'id', CUSTOM_VARIANT_IDS.slice(0, 1))).size > 0) return;
   const storeId = tx.store.id;
-  const columns = productColumns({ name: 'Custom item', description: '', photoIds: [], optionNames: [], variants: [] });
-  await insertRows(tx.db, 'products', [
-    { storeId, id: CUSTOM_PRODUCT_ID, ...columns, archived: UNLISTED, revision: 1, createdAt: tx.now },
-  ]);
+  const product = { name: 'Custom item', description: '', photoIds: [], optionNames: [], variants: [] };
+  await insertRows(tx.db, 'products', [{ ...productRow(tx, CUSTOM_PRODUCT_ID, product), archived: UNLISTED }]);
   const ledger = new StockLedger(tx);
   const variants = CUSTOM_VARIANT_IDS.map((id, position) => {
     ledger.configure(ledger.open(id), { tracked: false });

@@ -49,7 +49,17 @@ export async function applyEdits(tx: StoreWriting, edits: readonly ProductEdit[]
   );
   await upsertRows(tx.db, 'products', products, {
     key: ['storeId', 'id'],
-    replace: ['name', 'description', 'category', 'taxRateId', 'photoIds', 'optionNames', 'archived', 'sortName', 'searchText'],
+    replace: [
+      'name',
+      'description',
+      'category',
+      'taxRateId',
+      'photoIds',
+      'optionNames',
+      'archived',
+      'sortName',
+      'searchText',
+    ],
     add: ['revision'],
   });
   await saveVariants(tx, matches, leftOut);
@@ -101,7 +111,17 @@ async function saveVariants({ db, store }: StoreWriting, matches: Match[], leftO
   );
   await upsertRows(db, 'variants', rows, {
     key: ['storeId', 'id'],
-    replace: ['position', 'sku', 'skuKey', 'barcode', 'barcodeKey', 'optionValues', 'priceCents', 'costCents', 'retired'],
+    replace: [
+      'position',
+      'sku',
+      'skuKey',
+      'barcode',
+      'barcodeKey',
+      'optionValues',
+      'priceCents',
+      'costCents',
+      'retired',
+    ],
   });
 }
 

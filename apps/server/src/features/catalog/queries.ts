@@ -96,7 +96,9 @@ export const getProduct = handle('products.get', (context, { id }) => loadProduc
 export const listProducts = handle('products.list', findProducts);
 
 export const listProductIds = handle('products.ids', async (context, filter) => {
-  const all = matching({ ...context, db: context.services.longReader }, filter).clearSelect().select('p.id');
+  const all = matching({ ...context, db: context.services.longReader }, filter)
+    .clearSelect()
+    .select('p.id');
   return { ids: (await all.execute()).map(({ id }) => id) };
 });
 

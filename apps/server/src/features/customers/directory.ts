@@ -87,7 +87,10 @@ export async function writeCustomer(tx: StoreWriting, customer: Customer): Promi
 }
 
 /** Those who have the phone or the email of one of these people, or the name of one who has neither. */
-export async function findCustomersLike({ db, store }: StoreReading, people: Pick<Customer, 'name' | 'phone' | 'email'>[]) {
+export async function findCustomersLike(
+  { db, store }: StoreReading,
+  people: Pick<Customer, 'name' | 'phone' | 'email'>[],
+) {
   const wanted = {
     phone: people.flatMap(({ phone }) => phone ?? []),
     email: people.flatMap(({ email }) => email ?? []),

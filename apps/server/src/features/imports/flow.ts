@@ -108,7 +108,9 @@ export function importFlow<Part, Row extends PreviewRow, Counts>({ kind, header,
       if (parts.length === 0) throw notFound('import');
       const lines: [number, ...Cell[]][][] = [];
       for (const { rows, committedAt } of parts) {
-        lines.push(committedAt ? (fromJson(rows) as (typeof lines)[number]) : (await planSaved(context, rows)).errorLines());
+        lines.push(
+          committedAt ? (fromJson(rows) as (typeof lines)[number]) : (await planSaved(context, rows)).errorLines(),
+        );
       }
       return csvAnswer(`${kind}-to-mend`, [['row', 'error', ...header], ...lines.flat().sort(([a], [b]) => a - b)]);
     },

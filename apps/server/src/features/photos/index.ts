@@ -37,6 +37,13 @@ export async function readPhoto(
   return { name: `${id}.jpg`, type: 'image/jpeg', bytes };
 }
 
+/** All of a store's photos at full size, one at a time. */
+export async function* everyPhoto({ db, store, services }: StoreReading) {
+  for (const { id } of await db.selectFrom('photos').select('id').where('storeId', '=', store.id).execute()) {
+    yield { name: `${id}.jpg`, bytes: await services.files.get(fileKey(store.id, id, 'full')) };
+  }
+}
+
 /** The slow half of an upload, for a handler's `prepare`. Gives the photo's id. */
 export async function storePhoto({ store, services }: StoreReading, file: FileContent): Promise<string> {
   const id = newId();

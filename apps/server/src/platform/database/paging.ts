@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { invalid, type Page, type PageInput } from '@retail-merchant/core';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
@@ -23,6 +24,17 @@ export async function paginate<Schema, From extends keyof Schema, Row>(
   const rows = await page.execute();
   if (rows.length <= limit) return wholeList(rows);
   return { items: rows.slice(0, limit), nextCursor: cursorAfter(rows[limit - 1], { by }) };
+}
+
+/** Walks a whole list, and lets other calls in between its pages. */
+export async function* everyPage<Item>(pageAfter: (cursor: string | null) => Promise<Page<Item>>) {
+  let cursor: string | null = null;
+  do {
+    const page: Page<Item> = await pageAfter(cursor);
+    yield page.items;
+    cursor = page.nextCursor;
+    await nextTurn();
+  } while (cursor);
 }
 
 export function cursorAfter(row: unknown, { by }: Ordering): string {

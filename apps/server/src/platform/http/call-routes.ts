@@ -1,12 +1,15 @@
+import { Readable } from 'node:stream';
 import {
   contract,
   file,
+  fileStream,
   invalid,
   pathOf,
   Refusal,
   type CallName,
   type CallSpec,
   type FileContent,
+  type FileStream,
 } from '@retail-merchant/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Pipeline } from '../pipeline/pipeline';
@@ -28,7 +31,8 @@ export function addCallRoutes(app: FastifyInstance, pipeline: Pipeline) {
           readInput: () => readInput(request, spec),
         });
         if (spec.output === file) return sendFile(reply, answer as FileContent);
-        return reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' }).send(answer);
+        reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+        return spec.output === fileStream ? sendStream(reply, answer as FileStream) : reply.send(answer);
       },
     });
   }
@@ -66,4 +70,9 @@ function sendFile(reply: FastifyReply, { type, bytes }: FileContent) {
       'x-content-type-options': 'nosniff',
     })
     .send(bytes);
+}
+
+function sendStream(reply: FastifyReply, { name, type, chunks }: FileStream) {
+  const bytes = Readable.from(chunks, { objectMode: false });
+  return reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(bytes);
 }

@@ -1,12 +1,17 @@
-import { contract, file, pathOf, type CallName, type CallSpec } from '@retail-merchant/core';
+import { contract, file, fileStream, pathOf, type CallName, type CallSpec } from '@retail-merchant/core';
 import { z } from 'zod';
+
+const MEDIA_TYPES = new Map<unknown, string>([
+  [file, 'image/*'],
+  [fileStream, 'application/octet-stream'],
+]);
 
 function schemaOf(schema: z.ZodType, io: 'input' | 'output') {
   const { $schema, ...described } = z.toJSONSchema(schema, {
     io,
     unrepresentable: 'any',
     override: ({ zodSchema, jsonSchema }) =>
-      void (zodSchema === file && Object.assign(jsonSchema, { type: 'string', format: 'binary' })),
+      void (MEDIA_TYPES.has(zodSchema) && Object.assign(jsonSchema, { type: 'string', format: 'binary' })),
   });
   return described;
 }
@@ -44,7 +49,7 @@ function operationOf(name: CallName, spec: CallSpec) {
       200: {
         description: 'The answer',
         content: {
-          [spec.output === file ? 'image/*' : 'application/json']: { schema: schemaOf(spec.output, 'output') },
+          [MEDIA_TYPES.get(spec.output) ?? 'application/json']: { schema: schemaOf(spec.output, 'output') },
         },
       },
       '4XX': {

@@ -1,5 +1,5 @@
 import { formWith } from '../shop';
-import { CSV, picture } from './samples';
+import { picture } from './samples';
 
 export default {
   'photos.upload': ['OM', () => formWith(picture)],
@@ -18,8 +18,8 @@ export default {
   'products.get': ['OMC', (has) => ({ id: has.product })],
   'products.list': ['OMC'],
   'products.categories': ['OMC'],
-  'imports.preview': ['OM', () => formWith(CSV)],
-  'imports.commit': ['OM', (has) => ({ id: has.import })],
+  'products.ids': ['OM'],
+  'products.change': ['OM', (has) => ({ ids: [has.product], change: { kind: 'priceByPercent', percent: 5 } })],
   'catalog.changes': ['OMC'],
   'customers.setConsent': ['OMC', (has) => ({ id: has.customer, acceptsOffers: true })],
 };

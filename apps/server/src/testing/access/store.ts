@@ -1,5 +1,5 @@
 import { chargedSale, formWith, openShop, runningPromotion, signUp } from '../index';
-import { CSV, picture, PLAN } from './samples';
+import { CSV, CUSTOMERS_CSV, picture, PLAN } from './samples';
 
 // Who may make each call, written from the rules of access and not from the contract.
 // O, M, C and D are the default roles. The input is a good one, so that an allowed call really runs.
@@ -63,6 +63,7 @@ export async function furnishedStore(server, signedUp) {
     photo: await idOf('photos.upload', formWith(picture)),
     returnPhoto: (await shop.channel.call('shopper.uploadReturnPhoto', forStore(shop.store.id, formWith(picture)))).id,
     import: await idOf('imports.preview', formWith(CSV)),
+    customerImport: await idOf('imports.previewCustomers', formWith(CUSTOMERS_CSV)),
     promotion: await idOf('promotions.create', runningPromotion({ code: 'TEN' })),
     delivery: await idOf('deliveries.create', { ...PLAN, orderId: pending.id, driverMemberId: D.id }),
   };

@@ -9,7 +9,9 @@ type Contacts = Pick<Customer, 'name' | 'phone' | 'email'>;
 
 /** Someone is known by their phone or their email, and only failing both by their name. */
 const marksOf = ({ name, phone, email }: Contacts) =>
-  phone || email ? [phone && `phone ${phone}`, email && `email ${email}`].flatMap((mark) => mark || []) : [`name ${fold(name)}`];
+  phone || email
+    ? [phone && `phone ${phone}`, email && `email ${email}`].flatMap((mark) => mark || [])
+    : [`name ${fold(name)}`];
 
 /** A known customer gains a missing contact. Nothing is overwritten, so an old file cannot undo a withdrawn consent. */
 export async function planCustomers(context: StoreReading, part: FileCustomer[]) {
@@ -55,7 +57,14 @@ export async function planCustomers(context: StoreReading, part: FileCustomer[])
     errorLines: () =>
       part
         .filter(({ errors }) => errors.length > 0)
-        .map(({ row, errors, name, phone, email, written }): [number, ...Cell[]] => [row, errors.join(' '), name, phone, email, ...written]),
+        .map(({ row, errors, name, phone, email, written }): [number, ...Cell[]] => [
+          row,
+          errors.join(' '),
+          name,
+          phone,
+          email,
+          ...written,
+        ]),
     async apply(tx: StoreWriting) {
       await writeCustomers(tx, [...toWrite.values()]);
       const customersCreated = rows.filter(({ outcome }) => outcome === 'create').length;

@@ -17,7 +17,12 @@ export const unguardCode = (cell = '') => cell.replace(/^'|^="(.*)"$/, '$1').tri
 export const hasLostDigits = (code: string) => /^\d(?:[.,]\d+)?E\+\d+$/i.test(code);
 
 export const cut = (text: string, length: number) =>
-  text.length <= length ? text : text.slice(0, length).replace(/\p{Surrogate}$/u, '').trim();
+  text.length <= length
+    ? text
+    : text
+        .slice(0, length)
+        .replace(/\p{Surrogate}$/u, '')
+        .trim();
 
 export const shortened = (text: string, length = 60) => (text.length <= length ? text : `${cut(text, length - 1)}…`);
 

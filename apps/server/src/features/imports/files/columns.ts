@@ -65,7 +65,10 @@ export function rowsByField<Field extends string>({ header, rows }: Table, place
   });
 }
 
-export function describeColumns({ header, rows }: Table, places: Places<string>): Pick<FileLayout, 'columns' | 'mapping'> {
+export function describeColumns(
+  { header, rows }: Table,
+  places: Places<string>,
+): Pick<FileLayout, 'columns' | 'mapping'> {
   const opening = rows.slice(0, SAMPLE_ROWS);
   return {
     columns: header.map((name, at) => ({

@@ -20,6 +20,10 @@ export function readCsv(bytes: Uint8Array, knows: KnowsName): Table {
   return parse(decode(bytes, bytes), knows);
 }
 
+/** The parser takes a quote as opening a cell only if no space comes before it. */
+const unpad = (text: string, delimiter: string) =>
+  text.includes(' "') ? text.replace(new RegExp(`(^|[${delimiter}\r\n]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2') : text;
+
 function parse(text: string, knows: KnowsName): Table {
   // Splitting at LF also reads CRLF and a mix of the two, since cells are trimmed.
   const newline = /\r*\n|\r/.exec(text)?.[0] === '\r' ? '\r' : '\n';
@@ -27,12 +31,17 @@ function parse(text: string, knows: KnowsName): Table {
   const { delimiter, header } = bestReading(
     DELIMITERS.map((delimiter) => ({
       delimiter,
-      rows: Papa.parse<string[]>(opening, { delimiter, newline, fastMode: false, preview: HEADER_SEARCH_ROWS }).data,
+      rows: Papa.parse<string[]>(unpad(opening, delimiter), {
+        delimiter,
+        newline,
+        fastMode: false,
+        preview: HEADER_SEARCH_ROWS,
+      }).data,
     })),
     knows,
   );
   const { table, add } = startTable(header);
-  Papa.parse<string[]>(`${text}${newline}`, {
+  Papa.parse<string[]>(unpad(text, delimiter) + newline, {
     delimiter,
     newline,
     fastMode: false,

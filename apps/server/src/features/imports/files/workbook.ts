@@ -46,7 +46,9 @@ function checkExtent(sheet: Buffer) {
     lastColumn = Math.max(lastColumn, column);
   }
   if (lastRow * lastColumn <= LIMITS.sheetCells) return;
-  throw unreadable(`A sheet can span at most ${formatCount(LIMITS.sheetCells)} cells. Delete what lies beyond the table.`);
+  throw unreadable(
+    `A sheet can span at most ${formatCount(LIMITS.sheetCells)} cells. Delete what lies beyond the table.`,
+  );
 }
 
 /** Excel keeps 19.99 as 19.989999999999998, and itself shows 15 digits. */

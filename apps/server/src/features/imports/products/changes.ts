@@ -44,9 +44,14 @@ export function updateVariant(target: Target, variantId: string, update: Update,
     <Draft extends object>(before: NoInfer<Draft>, after: Draft) =>
     <Key extends keyof Draft>(label: string, field: Key, value: Draft[Key] | null, show: Show<Draft[Key]> = String) => {
       const old = before[field];
-      if (value === null || value === undefined || value === '' || JSON.stringify(value) === JSON.stringify(old)) return;
+      if (value === null || value === undefined || value === '' || JSON.stringify(value) === JSON.stringify(old))
+        return;
       after[field] = value;
-      changes.push({ label, from: old === null || old === undefined ? '' : shortened(show(old)), to: shortened(show(value)) });
+      changes.push({
+        label,
+        from: old === null || old === undefined ? '' : shortened(show(old)),
+        to: shortened(show(value)),
+      });
     };
   const [setProduct, setVariant] = [setter(saved, edit), setter(variant, draft)];
   const money = (cents: number) => formatMoney(cents, store.currency, 'en');
@@ -57,7 +62,12 @@ export function updateVariant(target: Target, variantId: string, update: Update,
   setProduct('Name', 'name', product.name);
   setProduct('Description', 'description', product.description);
   setProduct('Category', 'category', product.category);
-  setProduct('Tax rate', 'taxRateId', product.taxRateId, (id) => store.tax.rates.find((rate) => rate.id === id)?.name ?? '');
+  setProduct(
+    'Tax rate',
+    'taxRateId',
+    product.taxRateId,
+    (id) => store.tax.rates.find((rate) => rate.id === id)?.name ?? '',
+  );
   setProduct('Option names', 'optionNames', isNamed && key ? product.optionNames : null, list);
   setProduct('Deleted', 'archived', product.archived, word);
   setVariant('Options', 'optionValues', fitsOptions ? row.optionValues : null, list);
@@ -74,7 +84,9 @@ export function updateVariant(target: Target, variantId: string, update: Update,
       setVariant('Stock', 'stock', row.stock);
       draft.needsRecount = row.needsRecount;
       if (variant.heldForOrders > 0) {
-        row.notes.push(`Pending orders hold ${countOf(variant.heldForOrders, 'unit')}, which the figure should leave out.`);
+        row.notes.push(
+          `Pending orders hold ${countOf(variant.heldForOrders, 'unit')}, which the figure should leave out.`,
+        );
       }
     }
   }

@@ -17,7 +17,8 @@ export function readDetails(sources: SourceRow[], { repairs, toPlainText }: Text
   function given(field: Field, label?: string): string {
     const first = sources.find(({ cells }) => cells[field]);
     for (const { cells, notes } of label ? sources : []) {
-      if (cells[field] && cells[field] !== first?.cells[field]) notes.push(`The ${label} of row ${first?.row} is used.`);
+      if (cells[field] && cells[field] !== first?.cells[field])
+        notes.push(`The ${label} of row ${first?.row} is used.`);
     }
     return unguardText(first?.cells[field]);
   }

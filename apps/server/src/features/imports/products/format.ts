@@ -58,8 +58,9 @@ export function skip(row: SourceRow, why: string) {
   row.notes.push(why);
 }
 
-export const siblingsBy = (rows: SourceRow[], field: Field) =>
-  [...groupBy(rows, (row) => row.cells[field] || row).values()];
+export const siblingsBy = (rows: SourceRow[], field: Field) => [
+  ...groupBy(rows, (row) => row.cells[field] || row).values(),
+];
 
 /** For exports that give a product's name, and the like, on its first row only. */
 export function fillDown(siblings: SourceRow[], ...fields: Field[]) {

@@ -5,7 +5,10 @@ import type { FileProduct, FileRow } from './file-product';
 import { OWN_HEADER } from './formats/own';
 
 type Details = Omit<FileProduct, 'rows' | 'joinsByName'>;
-type Values = Pick<FileRow, 'sku' | 'optionValues' | 'priceCents' | 'costCents' | 'stock' | 'lowStockThreshold' | 'tracked'> &
+type Values = Pick<
+  FileRow,
+  'sku' | 'optionValues' | 'priceCents' | 'costCents' | 'stock' | 'lowStockThreshold' | 'tracked'
+> &
   Record<'barcode' | 'originalSku', string | null>;
 type Line = Record<keyof typeof OWN_HEADER, Cell>;
 

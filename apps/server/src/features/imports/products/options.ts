@@ -104,7 +104,9 @@ export function mendOptions(siblings: Sibling[]): Variants[] {
       products.push({ optionNames, rows: layer.slice(start, start + LIMITS.variantsPerProduct) });
     }
     for (const { notes } of layer.slice(LIMITS.variantsPerProduct)) {
-      notes.push(`A product holds ${LIMITS.variantsPerProduct} variants, so this one goes in another of the same name.`);
+      notes.push(
+        `A product holds ${LIMITS.variantsPerProduct} variants, so this one goes in another of the same name.`,
+      );
     }
     return products;
   });

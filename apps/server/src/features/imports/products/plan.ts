@@ -4,7 +4,14 @@ import { groupBy, indexBy } from '@retail-merchant/core/collections';
 import type { ProductPreviewRow } from '@retail-merchant/core/imports';
 import { fold } from '@retail-merchant/core/text';
 import type { Cell, StoreReading, StoreWriting } from '../../../platform/index';
-import { applyEdits, describeTakenSku, editOf, insertProducts, loadProducts, productIdsNamed } from '../../catalog/index';
+import {
+  applyEdits,
+  describeTakenSku,
+  editOf,
+  insertProducts,
+  loadProducts,
+  productIdsNamed,
+} from '../../catalog/index';
 import type { NewProduct, NewVariant } from '../../catalog/index';
 import { findVariants, type ListedVariantRow } from '../../stock/index';
 import { shortened } from '../files/cells';
@@ -41,7 +48,11 @@ export async function planProducts(context: StoreReading, part: ProductPart) {
           .map((row): [number, ...Cell[]] => [
             row.row,
             row.errors.join(' '),
-            ...errorLine(product, { ...row, tracked: row.tracked ?? (planner.tracks(row) ? null : false) }, context.store.currency),
+            ...errorLine(
+              product,
+              { ...row, tracked: row.tracked ?? (planner.tracks(row) ? null : false) },
+              context.store.currency,
+            ),
           ]),
       ),
     async apply(tx: StoreWriting) {
@@ -86,7 +97,8 @@ class Planner {
   }
 
   private withTaxRate(product: FileProduct): RatedProduct {
-    const rate = product.taxRate && this.context.store.tax.rates.find(({ name }) => fold(name) === fold(product.taxRate));
+    const rate =
+      product.taxRate && this.context.store.tax.rates.find(({ name }) => fold(name) === fold(product.taxRate));
     if (rate === undefined) {
       const problem = `The store has no tax rate named “${shortened(product.taxRate)}”. Add it in Settings, or clear the cell.`;
       for (const { errors } of product.rows) errors.push(problem);

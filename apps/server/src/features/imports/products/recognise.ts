@@ -16,7 +16,9 @@ const isOwnColumn = knowing(template.columns);
 function formatOf(header: string[]): Format | undefined {
   const keys = new Set(header.map(headerKey));
   const fits = ({ signature, columns }: Format) =>
-    signature.every((fields) => [fields].flat().some((field) => columns[field]?.some((name) => keys.has(headerKey(name)))));
+    signature.every((fields) =>
+      [fields].flat().some((field) => columns[field]?.some((name) => keys.has(headerKey(name)))),
+    );
   // The template with some of its columns left out is still the template.
   const isShortTemplate = keys.has('sku') && header.every((name) => !name || (isOwnColumn(name) && !/[([]/.test(name)));
   return FORMATS.find(fits) ?? (isShortTemplate ? template : undefined);

@@ -60,6 +60,7 @@ export function mendSkus(products: FileProduct[]) {
 function faultOf(sku: string): string {
   if (sku === '') return 'The SKU is blank.';
   if (hasLostDigits(sku)) return lostDigits(sku);
-  const fault = sku.length > MAX_SKU_LENGTH ? 'is too long' : /\s/.test(sku) ? 'has spaces' : 'is on an earlier row too';
+  const fault =
+    sku.length > MAX_SKU_LENGTH ? 'is too long' : /\s/.test(sku) ? 'has spaces' : 'is on an earlier row too';
   return `The SKU “${shortened(sku)}” ${fault}.`;
 }

@@ -15,17 +15,15 @@ export interface Conventions {
 const LABELS = { price: 'Price', cost: 'Cost', stock: 'Stock', threshold: 'Threshold' };
 /** Enough decimals for a weighed quantity, or an average cost. */
 const FINE_DECIMALS = 6;
+const FEW_DECIMALS = /([.,])\d{1,2}\D*$/;
+const BELOW_ONE = /^0([.,])\d{3}/;
 
 /** The mark that all of the file's unmistakable figures use. It settles those such as "1,250". */
 export function decimalMarkOf(rows: readonly SourceRow[], assumed: DecimalMark | undefined): DecimalMark | undefined {
-  const marks = new Set<string | undefined>();
-  for (const { cells } of rows) {
-    for (const cell of [cells.price, cells.cost, cells.stock]) {
-      const [, beforeFewDigits, afterZero] = /([.,])\d{1,2}\D*$|^0([.,])\d/.exec(shortened(cell ?? '')) ?? [];
-      marks.add(beforeFewDigits ?? afterZero);
-    }
-  }
-  marks.delete(undefined);
+  const markIn = (cell: string | undefined, pattern: RegExp) => pattern.exec(shortened(cell ?? ''))?.[1] ?? [];
+  const marks = new Set(
+    rows.flatMap(({ cells }) => [markIn(cells.price, FEW_DECIMALS), markIn(cells.cost, FEW_DECIMALS), markIn(cells.stock, BELOW_ONE)].flat()),
+  );
   return marks.size > 1 ? undefined : (([...marks][0] as DecimalMark | undefined) ?? assumed);
 }
 
