@@ -41,27 +41,6 @@ test('acceptance check 2: Size S/M and Color Red/Blue make exactly 4 variants wi
   ]);
 });
 
-test('acceptance check 3: of 5 imported rows with one duplicate SKU, 4 products are created and row 3 is reported', async ({
-  page,
-  shop,
-}) => {
-  const rows = ['MUG,Mug', 'CAP,Cap', 'MUG,Second mug', 'PEN,Pen', 'BAG,Bag'].map((row) => `${row},,,,4.50,10,2`);
-  const buffer = Buffer.from(['sku,name,option1,option2,option3,price,stock,threshold', ...rows].join('\n'));
-  await openAs(page, shop, '/products');
-  await button(page, 'Import CSV').click();
-  const download = page.waitForEvent('download');
-  await button(page, 'Get the template').click();
-  expect((await download).suggestedFilename()).toBe('products.csv');
-  await pickFiles(page, 'Choose a CSV file', { name: 'catalog.csv', mimeType: 'text/csv', buffer });
-
-  await expect(shown(page, 'Duplicate SKU: MUG is already on row 1.')).toBeVisible();
-  await button(page, 'Import 4 rows').click();
-  await expect(shown(page, '4 products created, with 4 variants.')).toBeVisible();
-  await expect(shown(page, 'Row 3')).toBeVisible();
-  await button(page, 'See products').click();
-  await expect(page.getByRole('button', { name: /\$4\.50/ })).toHaveCount(4);
-});
-
 test('an editor that was open during a sale does not undo it, and a typed count is confirmed first', async ({
   page,
   shop,

@@ -2,7 +2,7 @@ import { headersOf } from '@retail-merchant/client';
 import { useMemo } from 'react';
 import { currentConnection } from './session';
 
-function requestFor(url: string) {
+export function requestFor(url: string) {
   const connection = currentConnection();
   return { uri: connection.serverUrl + url, headers: headersOf(connection) };
 }

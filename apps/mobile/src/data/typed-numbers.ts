@@ -21,10 +21,15 @@ function typed<Blank>(
 
 type Rule = z.ZodType<number, number>;
 const count = (text: string) => readNumber(text, 0, deviceLocale.decimalMark);
+function percent(text: string): Reading {
+  const reading = readNumber(text.replace('%', ''), 4, deviceLocale.decimalMark);
+  return 'value' in reading ? { value: reading.value / 10 ** 4 } : reading;
+}
 const amountIn = (currency: string) => (text: string) => readAmount(text, currency, deviceLocale.decimalMark);
 
 export const typedCount = (rule: Rule) => typed<never>(count, rule, { error: 'Enter a number.' });
 export const optionalCount = (rule: Rule) => typed(count, rule, { value: undefined });
+export const typedPercent = (rule: Rule) => typed<never>(percent, rule, { error: 'Enter a percent.' });
 export const typedAmount = (currency: string, rule: Rule) =>
   typed<never>(amountIn(currency), rule, { error: 'Enter an amount.' });
 export const optionalAmount = (currency: string, rule: Rule) => typed(amountIn(currency), rule, { value: undefined });

@@ -12,3 +12,16 @@ export async function offerFile(name: string, mimeType: string, content: string)
   file.write(content);
   await shareAsync(file.uri, { mimeType });
 }
+
+/** The same for a file of the server's, which goes straight to the disk. */
+export async function offerDownload(
+  name: string,
+  mimeType: string,
+  from: { uri: string; headers: Record<string, string> },
+) {
+  const file = await File.downloadFileAsync(from.uri, new File(Paths.cache, name), {
+    headers: from.headers,
+    idempotent: true,
+  });
+  await shareAsync(file.uri, { mimeType });
+}

@@ -13,7 +13,7 @@ async function uploadOf(uri: string) {
 /** Any type is offered, since phones disagree on what type a CSV file has. The server judges the content. */
 export async function pickFile() {
   const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
-  return picked && { name: picked.name, bytes: picked.size ?? 0, upload: await uploadOf(picked.uri) };
+  return picked && { name: picked.name, bytes: picked.size ?? 0, blob: await fileAt(picked.uri) };
 }
 
 /** Each photo comes as a function that compresses it, so that they can be worked through one at a time. */

@@ -1,4 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
@@ -19,6 +21,8 @@ interface ListRowProps {
   /** Stands under the subtitle. */
   children?: ReactNode;
   selected?: boolean;
+  /** Makes it a checkbox, in place of its `leading`. */
+  checked?: boolean | undefined;
   onPress?: (() => unknown) | undefined;
 }
 
@@ -31,12 +35,16 @@ export function ListRow({
   trailing,
   children,
   selected,
+  checked,
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
   const content = (
     <>
-      {icon ? <Icon of={icon} ink="accent" /> : leading}
+      {checked !== undefined && (
+        <Icon of={checked ? SquareCheck : Square} ink={checked ? 'accent' : 'muted'} size="large" />
+      )}
+      {checked === undefined && (icon ? <Icon of={icon} ink="accent" /> : leading)}
       <Column grow gap={0.5}>
         <Text type="strong" numberOfLines={2}>
           {title}
@@ -59,10 +67,15 @@ export function ListRow({
       {icon && onPress && <Icon of={ChevronRight} size="small" />}
     </>
   );
-  const style = [styles.row, selected && styles.selected];
+  const style = [styles.row, (checked ?? selected) && styles.selected];
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touch onPress={() => onPress()} style={style}>
+    <Touch
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      onPress={() => onPress()}
+      style={style}
+    >
       {content}
     </Touch>
   );

@@ -1,10 +1,10 @@
-import { ImportScreen } from '@/features/imports/ImportScreen';
+import { ProductImportScreen } from '@/features/imports/ProductImportScreen';
 import { Needs } from '@/features/shell/Needs';
 
 export default function Route() {
   return (
     <Needs access="catalog">
-      <ImportScreen />
+      <ProductImportScreen />
     </Needs>
   );
 }

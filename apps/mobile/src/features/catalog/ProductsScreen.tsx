@@ -5,6 +5,7 @@ import { isLow } from '@retail-merchant/core/stock';
 import { countOf } from '@retail-merchant/core/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -17,6 +18,7 @@ import {
   Empty,
   FilterBar,
   Halves,
+  IconButton,
   ListDetail,
   ListRow,
   PagedList,
@@ -27,6 +29,8 @@ import {
   SwipeRow,
   useOpenRow,
 } from '@/ui';
+import { SelectionActions } from './bulk/SelectionActions';
+import { useSelection } from './bulk/useSelection';
 import { ProductPicture, StockNote } from './parts';
 import { ProductScreen } from './ProductScreen';
 import { useDeleteProduct } from './useDeleteProduct';
@@ -42,13 +46,22 @@ export function ProductsScreen() {
   const products = useList('products.list', filter, { keepPrevious: true });
   const { open, openId } = useOpenRow((id) => `/product/${id}`);
   const deleteProduct = useDeleteProduct();
+  const selection = useSelection(filter);
+  const ticked = selection.ids;
 
   const band = (
     <BandContent>
       <SearchField label="Search products" value={search} onChangeText={setSearch} />
     </BandContent>
   );
-  const footer = canEdit && (
+  const selectButton = ticked ? (
+    <Button kind="quiet" label="Done" onPress={selection.stop} />
+  ) : (
+    <IconButton label="Select products" icon={ListChecks} onPress={selection.start} />
+  );
+  const footer = ticked ? (
+    <SelectionActions selection={selection} isFiltered={!!(search || category || show)} areDeleted={filter.archived} />
+  ) : (
     <Halves>
       <Button kind="secondary" icon={FileUp} label="Import CSV" onPress={() => router.push('/import')} />
       <Button icon={Plus} label="Add product" onPress={() => router.push('/product/new')} />
@@ -59,8 +72,9 @@ export function ProductsScreen() {
       detail={openId && <ProductScreen key={openId} id={openId} />}
       placeholder={<Empty icon={Tag} title="Pick a product" />}
     >
-      <Screen title="Products" band={band} footer={footer}>
-        <ProductFilters show={show} category={category} />
+      <Screen title="Products" band={band} actions={canEdit && selectButton} footer={canEdit && footer}>
+        {/* What is ticked outlasts a search, but never passes between deleted products and the others. */}
+        <ProductFilters show={show} category={category} onShow={() => ticked && selection.start()} />
         <PagedList
           // Starts again from the top for another filter.
           key={`${show} ${category}`}
@@ -68,6 +82,14 @@ export function ProductsScreen() {
           keyOf={(product) => product.id}
           empty={search || category ? <NoMatch /> : <Empty icon={Tag} {...EMPTY[show ?? 'all']} />}
           row={(product) => {
+            if (ticked)
+              return (
+                <ProductRow
+                  product={product}
+                  checked={ticked.has(product.id)}
+                  onPress={() => selection.toggle(product.id)}
+                />
+              );
             const row = (
               <ProductRow product={product} selected={product.id === openId} onPress={() => open(product.id)} />
             );
@@ -90,11 +112,14 @@ const EMPTY = {
   deleted: { title: 'Nothing is deleted', hint: 'Deleted products wait here, in case you want them back.' },
 };
 
-function ProductFilters({ show, category }: Filters) {
+function ProductFilters({ show, category, onShow }: Filters & { onShow(): void }) {
   const categories = useList('products.categories', { limit: LIMITS.pageRows });
   const [isPicking, setPicking] = useState(false);
   const choices = (categories.data ?? []).map(({ name }) => ({ value: name, label: name }));
-  const toggle = (wanted: Filters['show']) => router.setParams({ show: show === wanted ? undefined : wanted });
+  function toggle(wanted: Filters['show']) {
+    onShow();
+    router.setParams({ show: show === wanted ? undefined : wanted });
+  }
   return (
     <FilterBar>
       <Chip label="Low stock" on={show === 'low'} onPress={() => toggle('low')} />
@@ -119,7 +144,7 @@ function ProductFilters({ show, category }: Filters) {
   );
 }
 
-function ProductRow({ product, ...row }: { product: Product; selected: boolean; onPress(): void }) {
+function ProductRow({ product, ...row }: { product: Product; selected?: boolean; checked?: boolean; onPress(): void }) {
   const { money } = useFormat();
   const { name, category, variants, photoIds, archived } = product;
   const prices = variants.map((variant) => variant.priceCents);

@@ -1,13 +1,16 @@
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useCan } from '@/data';
-import { BandContent, Button, Empty, ListDetail, Screen, SearchField, useOpenRow } from '@/ui';
+import { BandContent, Button, Empty, Halves, ListDetail, Screen, SearchField, useOpenRow } from '@/ui';
 import { CustomerList } from './CustomerList';
 import { CustomerScreen } from './CustomerScreen';
 import { CustomerSheet } from './CustomerSheet';
 
 export function CustomersScreen() {
+  const can = useCan();
   const [search, setSearch] = useState('');
   const [isAdding, setAdding] = useState(false);
   const { open, openId } = useOpenRow((id) => `/customer/${id}`);
@@ -16,8 +19,13 @@ export function CustomersScreen() {
       <SearchField label="Search name, phone or email" value={search} onChangeText={setSearch} />
     </BandContent>
   );
-  const footer = useCan()(['orders', 'chat']) && (
-    <Button icon={UserPlus} label="New customer" onPress={() => setAdding(true)} />
+  const footer = can(['orders', 'chat', 'promotions']) && (
+    <Halves>
+      {can('promotions') && (
+        <Button kind="secondary" icon={FileUp} label="Import" onPress={() => router.push('/import-customers')} />
+      )}
+      {can(['orders', 'chat']) && <Button icon={UserPlus} label="New customer" onPress={() => setAdding(true)} />}
+    </Halves>
   );
   return (
     <ListDetail

@@ -11,6 +11,7 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
@@ -105,11 +106,24 @@ const MENU: Record<string, Entry[]> = {
       href: '/stock/recount',
       access: 'stock',
     },
-    { title: 'Import CSV', subtitle: 'Add many products at once', icon: FileUp, href: '/import', access: 'catalog' },
+    {
+      title: 'Import CSV',
+      subtitle: 'Products from any system or spreadsheet',
+      icon: FileUp,
+      href: '/import',
+      access: 'catalog',
+    },
   ],
   Store: [
     { title: 'Staff', subtitle: 'Invitations, roles and permissions', icon: Users, href: '/staff', access: 'staff' },
     { title: 'Activity', subtitle: 'Who changed what, and when', icon: History, href: '/activity', access: 'owner' },
+    {
+      title: 'Export',
+      subtitle: 'Take your data with you',
+      icon: FileDown,
+      href: '/export',
+      access: ['catalog', 'promotions'],
+    },
     {
       title: 'Settings',
       subtitle: 'The store, and the alerts that you get',

@@ -1,23 +1,23 @@
-import { LIMITS } from '@retail-merchant/core';
 import type { Product } from '@retail-merchant/core/catalog';
-import { countOf, foldLoosely } from '@retail-merchant/core/text';
+import { countOf } from '@retail-merchant/core/text';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useFormat, useList, useSnapshot, useStore } from '@/data';
+import { useFormat, useSnapshot, useStore } from '@/data';
 import {
   Button,
+  FormSelect,
   FormText,
   goBack,
   Loaded,
   Notice,
   Page,
-  Suggestions,
   Screen,
   Section,
   toast,
   useLeaveGuard,
   useSavingForm,
 } from '@/ui';
+import { CategorySuggestions, useTaxRateChoices } from '../fields';
 import { OptionFields } from './OptionFields';
 import { PhotoField } from './PhotoField';
 import { useSaveProduct } from './useSaveProduct';
@@ -36,9 +36,13 @@ export function EditProductScreen({ id }: { id: string }) {
 }
 
 export function ProductEditor({ opened }: { opened?: Product }) {
-  const { currency } = useStore();
+  const { currency, tax } = useStore();
+  const taxRates = useTaxRateChoices();
   const format = useFormat();
-  const [{ schema, initial }] = useState(() => ({ schema: editorSchema(currency), initial: valuesOf(opened, format) }));
+  const [{ schema, initial }] = useState(() => ({
+    schema: editorSchema(currency),
+    initial: valuesOf(opened, format, tax),
+  }));
   const [isUploading, setUploading] = useState(false);
   const saveProduct = useSaveProduct(opened);
   const { form, control, submit, isSaving, isEdited, failure } = useSavingForm({
@@ -85,6 +89,7 @@ export function ProductEditor({ opened }: { opened?: Product }) {
               onChangeText={variants.followBasePrice}
             />
           )}
+          {taxRates.length > 0 && <FormSelect control={control} name="taxRateId" label="Tax rate" choices={taxRates} />}
           <PhotoField form={form} onUploading={setUploading} />
           <CategoryField form={form} />
           <FormText control={control} name="description" label="Description" multiline />
@@ -106,20 +111,12 @@ export function ProductEditor({ opened }: { opened?: Product }) {
   );
 }
 
-const SUGGESTED_CATEGORIES = 6;
-
-/** Offers the categories in use, so that one is not spelled three ways. */
 function CategoryField({ form }: { form: EditorForm }) {
   const typed = useWatch({ control: form.control, name: 'category' });
-  const known = useList('products.categories', { limit: LIMITS.pageRows }).data ?? [];
-  const offered = known.filter(({ name }) => name !== typed && foldLoosely(name).includes(foldLoosely(typed)));
   return (
     <>
       <FormText control={form.control} name="category" label="Category" />
-      <Suggestions
-        of={offered.slice(0, SUGGESTED_CATEGORIES).map(({ name }) => name)}
-        onPick={(name) => form.setValue('category', name, { shouldDirty: true })}
-      />
+      <CategorySuggestions typed={typed} onPick={(name) => form.setValue('category', name, { shouldDirty: true })} />
     </>
   );
 }

@@ -13,7 +13,7 @@ export function useSaveProduct(opened: Product | undefined) {
     revision: number | undefined,
   ): Promise<Product | undefined> {
     try {
-      return await update.run({ ...draft, id: product.id, taxRateId: product.taxRateId, revision });
+      return await update.run({ ...draft, id: product.id, revision });
     } catch (error) {
       if (isRefusal(error, 'PRODUCT_CHANGED')) {
         const question = {

@@ -1,4 +1,5 @@
 import { optionsOf, productFields, type Product } from '@retail-merchant/core/catalog';
+import type { TaxSettings } from '@retail-merchant/core/stores';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { optionalAmount, optionalCount, typedAmount, type Format } from '@/data';
@@ -33,6 +34,7 @@ export function editorSchema(currency: string) {
       name,
       description,
       category,
+      taxRateId: z.string().transform((id) => id || null),
       photoIds: z.array(z.string()),
       basePrice: z.string(),
       options: z.array(option),
@@ -62,7 +64,7 @@ export const BLANK_VARIANT: VariantValues = {
   lowStockThreshold: '',
 };
 
-export function valuesOf(product: Product | undefined, { amountText }: Format): EditorValues {
+export function valuesOf(product: Product | undefined, { amountText }: Format, { rates }: TaxSettings): EditorValues {
   const variants = product?.variants.map((variant): VariantValues => ({
     id: variant.id,
     optionValues: variant.optionValues,
@@ -79,6 +81,7 @@ export function valuesOf(product: Product | undefined, { amountText }: Format): 
     name: product?.name ?? '',
     description: product?.description ?? '',
     category: product?.category ?? '',
+    taxRateId: rates.slice(1).find(({ id }) => id === product?.taxRateId)?.id ?? '',
     photoIds: product?.photoIds ?? [],
     basePrice: variants?.[0]?.priceCents ?? '',
     options: optionsOf(product?.optionNames ?? [], variants ?? []).map((option) => ({ ...option, nextValue: '' })),

@@ -22,7 +22,9 @@ const BELOW_ONE = /^0([.,])\d{3}/;
 export function decimalMarkOf(rows: readonly SourceRow[], assumed: DecimalMark | undefined): DecimalMark | undefined {
   const markIn = (cell: string | undefined, pattern: RegExp) => pattern.exec(shortened(cell ?? ''))?.[1] ?? [];
   const marks = new Set(
-    rows.flatMap(({ cells }) => [markIn(cells.price, FEW_DECIMALS), markIn(cells.cost, FEW_DECIMALS), markIn(cells.stock, BELOW_ONE)].flat()),
+    rows.flatMap(({ cells }) =>
+      [markIn(cells.price, FEW_DECIMALS), markIn(cells.cost, FEW_DECIMALS), markIn(cells.stock, BELOW_ONE)].flat(),
+    ),
   );
   return marks.size > 1 ? undefined : (([...marks][0] as DecimalMark | undefined) ?? assumed);
 }
