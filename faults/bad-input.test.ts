@@ -6,11 +6,12 @@ import { expect, test } from 'vitest';
 import { CHANNEL_CALLS, forStore, furnishedStore, STORE_CALLS } from '../apps/server/src/testing/access/store';
 import { everyRow } from '../apps/server/src/testing/rows';
 import { PASSWORD, signUp } from '../apps/server/src/testing/shop';
-import { BUILT_COMMAND } from '../scripts/launch-server';
 import { badInputs } from './support/bad-inputs';
 import { install, isLong, usePostgres } from './support/installation';
 
 const MEMORY_CAP_MEGABYTES = 512;
+/** As Node sizes itself in a container with that cap. The test then holds the whole process's peak to the cap. */
+const HEAP_UNDER_THE_CAP = `--max-old-space-size=${MEMORY_CAP_MEGABYTES / 2}`;
 const HANG_MS = 20_000;
 /** The short form sends one input in so many. A prime, so that every wrong value still gets its turn. */
 const STRIDE = isLong ? 1 : 11;
@@ -64,8 +65,7 @@ async function send(server, name, caller, { query = '', type, ...request }) {
 test.each(['SQLite', 'PostgreSQL'])(
   'on %s, bad input to every call gives no 5xx, no hang and no change',
   async (engine) => {
-    const capped = ['prlimit', `--data=${MEMORY_CAP_MEGABYTES << 20}`, ...BUILT_COMMAND];
-    const installation = await install(await postgres.settingsFor(engine), capped);
+    const installation = await install({ ...(await postgres.settingsFor(engine)), NODE_OPTIONS: HEAP_UNDER_THE_CAP });
     const server = await installation.serve();
     const people = await Promise.all(Array.from({ length: 5 }, () => signUp(server)));
     const faults = [];
