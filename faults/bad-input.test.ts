@@ -52,87 +52,65 @@ function requestOf(name, good, { place, value, json }) {
   return { query: `?${query}` };
 }
 
-async function send(server, name, caller, { query = '', type, ...request }) {
+/** Says what was wrong with the answer, if anything. */
+async function send(server, { name, caller, good }, input) {
+  const { query = '', type, ...request } = requestOf(name, good, input);
   const headers = { ...headersOf(caller), ...(type && { 'content-type': type }) };
-  const answer = await fetch(server.url + pathOf(name) + query, {
-    ...request,
-    headers,
-    signal: AbortSignal.timeout(HANG_MS),
-  });
-  return { status: answer.status, body: await answer.text() };
+  const signal = AbortSignal.timeout(HANG_MS);
+  try {
+    const answer = await fetch(server.url + pathOf(name) + query, { ...request, headers, signal });
+    const body = await answer.text();
+    if (answer.ok || (answer.status < 500 && JSON.parse(body).message)) return undefined;
+    return `${name}, ${input.label}: ${answer.status} ${body.slice(0, 200)}`;
+  } catch (error) {
+    return `${name}, ${input.label}: ${error.cause ?? error}`;
+  }
 }
 
-test.each(['SQLite', 'PostgreSQL'])(
-  'on %s, bad input to every call gives no 5xx, no hang and no change',
-  async (engine) => {
-    const installation = await install({ ...(await postgres.settingsFor(engine)), NODE_OPTIONS: HEAP_UNDER_THE_CAP });
-    const server = await installation.serve();
-    const people = await Promise.all(Array.from({ length: 5 }, () => signUp(server)));
-    const faults = [];
-    let [turn, sent, slowestMs] = [0, 0, 0];
+const settledRows = (installation) =>
+  installation.read(async (db) => {
+    const underWay = db.selectFrom('jobs').select('kind').where('attempts', '>', 0);
+    await expect.poll(() => underWay.execute(), { interval: 5 }).toEqual([]);
+    return JSON.stringify(await everyRow(db));
+  });
 
-    async function sendAll(name, caller, good, inputs) {
-      for (const input of inputs) {
-        const started = performance.now();
-        const { status, body } = await send(server, name, caller, requestOf(name, good, input)).catch((error) => ({
-          status: 599,
-          body: String(error.cause ?? error),
-        }));
-        [sent, slowestMs] = [sent + 1, Math.max(slowestMs, performance.now() - started)];
-        const isClear = status === 200 || (status < 500 && JSON.parse(body).message);
-        if (!isClear) faults.push(`${name}, ${input.label}: ${status} ${body.slice(0, 200)}`);
-        if (status === 200 && !input.isRight && contract[name].kind === 'command')
-          console.log('ACCEPTED', name, input.label);
-      }
+async function peakMegabytesOf({ pid }) {
+  const [, kilobytes] = /VmHWM:\s+(\d+)/.exec(await readFile(`/proc/${pid}/status`, 'utf8'));
+  return Math.round(kilobytes / 1024);
+}
+
+test.each(['SQLite', 'PostgreSQL'])('on %s, bad input gives no 5xx, no hang and no change', async (engine) => {
+  const installation = await install({ ...(await postgres.settingsFor(engine)), NODE_OPTIONS: HEAP_UNDER_THE_CAP });
+  const server = await installation.serve();
+  const people = await Promise.all(Array.from({ length: 5 }, () => signUp(server)));
+  const names = Object.keys(contract);
+  const faults = [];
+  let [turn, sent] = [0, 0];
+
+  async function sendAll(call, inputs = []) {
+    for (const input of inputs) faults.push(await send(server, call, input));
+    sent += inputs.length;
+  }
+
+  for (const [group, members] of groupBy(names, (name) => name.split('.')[0])) {
+    const store = await furnishedStore(server, people);
+    const calls = [];
+    for (const name of members) {
+      const [caller, good] = await goodCall(name, store, server);
+      const all = badInputs(contract[name].input, good instanceof FormData ? {} : good);
+      const inputs = all.filter(() => turn++ % STRIDE === 0);
+      calls.push({ name, caller, good, byRightness: groupBy(inputs, ({ isRight }) => isRight) });
     }
-    const settledRows = () =>
-      installation.read(async (db) => {
-        const underWay = db.selectFrom('jobs').select('kind').where('attempts', '>', 0);
-        await expect.poll(() => underWay.execute(), { interval: 5 }).toEqual([]);
-        return JSON.stringify(await everyRow(db));
-      });
+    const before = await settledRows(installation);
+    await Promise.all(calls.map((call) => sendAll(call, call.byRightness.get(false))));
+    if ((await settledRows(installation)) !== before) faults.push(`Bad input to ${group}.* changed the data`);
+    // What the contract allows may change things, so it goes last. It must not break the server either.
+    for (const call of calls) await sendAll(call, call.byRightness.get(true));
+  }
 
-    for (const names of groupBy(Object.keys(contract), (name) => name.split('.')[0]).values()) {
-      const store = await furnishedStore(server, people);
-      const calls = [];
-      for (const name of names) {
-        const [caller, good] = await goodCall(name, store, server);
-        const inputs = badInputs(contract[name].input, good instanceof FormData ? {} : good).filter(
-          () => turn++ % STRIDE === 0,
-        );
-        calls.push({ name, caller, good, inputs });
-      }
-      const before = await settledRows();
-      await Promise.all(
-        calls.map(({ name, caller, good, inputs }) =>
-          sendAll(
-            name,
-            caller,
-            good,
-            inputs.filter(({ isRight }) => !isRight),
-          ),
-        ),
-      );
-      if ((await settledRows()) !== before) faults.push(`Bad input to one of ${names.join(', ')} changed the data`);
-      // What the contract allows may change things, so it goes last. It must not break the server either.
-      for (const { name, caller, good, inputs } of calls)
-        await sendAll(
-          name,
-          caller,
-          good,
-          inputs.filter(({ isRight }) => isRight),
-        );
-    }
-
-    expect(faults).toEqual([]);
-    await installation.succeed(['check']);
-    const peakMegabytes = Math.round(
-      /VmHWM:\s+(\d+)/.exec(await readFile(`/proc/${server.pid}/status`, 'utf8'))[1] / 1024,
-    );
-    expect(peakMegabytes).toBeLessThan(MEMORY_CAP_MEGABYTES);
-    const calls = Object.keys(contract).length;
-    console.log(
-      `${engine}: ${sent} inputs to ${calls} calls, slowest ${Math.round(slowestMs)} ms, at most ${peakMegabytes} MB`,
-    );
-  },
-);
+  expect(faults.filter(Boolean)).toEqual([]);
+  await installation.succeed(['check']);
+  const peak = await peakMegabytesOf(server);
+  expect(peak).toBeLessThan(MEMORY_CAP_MEGABYTES);
+  console.log(`${engine}: ${sent} inputs to ${names.length} calls, in at most ${peak} MB`);
+});

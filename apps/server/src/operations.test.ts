@@ -7,8 +7,8 @@ import { DAY_MS } from '@retail-merchant/core/time';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { startServer } from './server';
-import { picture } from './testing/access/samples';
-import { formWith, freshSettings, openShop, overhear, useServer } from './testing/index';
+import { CSV, picture } from './testing/access/samples';
+import { formWith, freshSettings, openShop, overhear, refusalOf, useServer } from './testing/index';
 
 const METRICS_TOKEN = 'a token for the scraper';
 const logged = [];
@@ -104,6 +104,17 @@ describe('each night', () => {
     expect(await rowsAndFiles()).toEqual([1, 4, 2]);
     await passDays(1);
     expect(await rowsAndFiles()).toEqual([1, 2, 2]);
+  });
+
+  test('an import that was never committed goes after a week', async () => {
+    const shop = await openShop(server);
+    const preview = () => shop.call('imports.preview', formWith(CSV));
+    const abandoned = await preview();
+    await passDays(6);
+    const recent = await preview();
+    await passDays(2);
+    expect((await refusalOf(shop.call('imports.commit', { id: abandoned.id }))).status).toBe(404);
+    expect((await shop.call('imports.commit', { id: recent.id })).productsCreated).toBe(1);
   });
 
   test('a job that was given up goes after a month, and a session once it has expired', async () => {

@@ -4,6 +4,7 @@ import { planCustomers } from './customers/plan';
 import { importFlow } from './flow';
 import { ERROR_HEADER } from './products/lines';
 import { planProducts } from './products/plan';
+import { pruneImports } from './prune';
 
 export { CUSTOMER_HEADER, customerLine } from './customers/lines';
 export { PRODUCT_HEADER, productLines } from './products/lines';
@@ -31,4 +32,5 @@ export const imports: Feature = [
   }),
   handle('imports.commitCustomers', customers.commit),
   handle('imports.customerErrors', customers.errors),
+  pruneImports,
 ];

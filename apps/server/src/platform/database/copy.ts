@@ -1,7 +1,7 @@
 import { sql, type Kysely } from 'kysely';
 import { openSqliteFile, withDatabase, type Database } from './database';
 import { appliedMigrations, migrate } from './migrate';
-import { paginate } from './paging';
+import { everyPage, paginate } from './paging';
 import type { Migration } from './schema';
 import { insertRows } from './statements';
 import type { Db, Tables } from './tables';
@@ -26,16 +26,8 @@ async function tablesOf(sqlite: Db): Promise<Table[]> {
 async function copyRows(tables: Table[], from: Db, to: Db) {
   for (const { name, key } of tables) {
     const rows = (from as unknown as Kysely<Record<string, object>>).selectFrom<string>(name).selectAll();
-    let cursor: string | null = null;
-    do {
-      const page: Awaited<ReturnType<typeof paginate>> = await paginate(
-        rows,
-        { limit: ROWS_PER_READ, cursor },
-        { by: key },
-      );
-      await insertRows(to, name, page.items as never[]);
-      cursor = page.nextCursor;
-    } while (cursor);
+    const pages = everyPage((cursor) => paginate(rows, { limit: ROWS_PER_READ, cursor }, { by: key }));
+    for await (const page of pages) await insertRows(to, name, page as never[]);
   }
 }
 
