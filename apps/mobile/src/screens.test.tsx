@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { useSession } from '@/data';
 import { openApp, serverUrl, stockedStore } from './testing/app';
@@ -16,6 +18,10 @@ describe('the main screens show the server’s data', () => {
     ['/', 'Sales today'],
     ['/orders', '#1 · Ana'],
     ['/order/:order', 'Complete with $25.00 by cash'],
+    ['/order/:order/edit', 'Delivery fee'],
+    ['/till', 'No shift is open'],
+    ['/tax', 'Add a rate'],
+    ['/labels?productId=:product', 'Print 1 label'],
     ['/sell', '18 in stock'],
     ['/products', 'Stoneware mug'],
     ['/product/:product', 'MUG-1 · 4006381333931'],
@@ -70,6 +76,23 @@ test('a label that stays in view for 25 frames counts once, and again once it ha
   await screen.findByText('Cart (2)');
   await press('Cash');
   expect(await screen.findByText('Sold for $25.00 · Order #2')).toBeOnTheScreen();
+});
+
+test('a sale gives its change, and its receipt is printed on a roll and shared as a PDF', async () => {
+  openApp('/sell', (await stockedStore()).session);
+  await press(/^Stoneware mug, /);
+  await press('$20.00');
+  expect(await screen.findByText('$7.50')).toBeOnTheScreen();
+  await press('Receipt');
+  await press('Print 80 mm');
+  expect(printAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ width: 227, html: expect.stringContaining('Receipt #2') }),
+  );
+  await press('Share PDF');
+  expect(shareAsync).toHaveBeenCalledWith(
+    'file:///receipt.pdf',
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  );
 });
 
 test('a keyboard-type scanner is heard with no field in focus', async () => {

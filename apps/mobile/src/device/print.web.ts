@@ -5,3 +5,6 @@ export async function printHtml(html: string) {
   frame.onload = () => frame.contentWindow?.print();
   document.body.append(frame);
 }
+
+/** A browser makes its PDFs in the print dialog. */
+export const sharePdf = printHtml;

@@ -44,6 +44,13 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => undefined })),
 }));
 
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(async () => undefined),
+  printToFileAsync: async () => ({ uri: 'file:///receipt.pdf' }),
+}));
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 jest.mock('expo-sqlite/kv-store', () => {

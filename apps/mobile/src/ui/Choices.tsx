@@ -89,9 +89,11 @@ interface ChipProps {
   icon?: IconShape;
   /** A tap takes it out. */
   removable?: boolean;
+  /** Shares its row's spare room. */
+  grow?: boolean;
 }
 
-export function Chip({ label, onPress, on, icon, removable }: ChipProps) {
+export function Chip({ label, onPress, on, icon, removable, grow }: ChipProps) {
   const styles = useStyles();
   return (
     <Touch
@@ -99,7 +101,7 @@ export function Chip({ label, onPress, on, icon, removable }: ChipProps) {
       aria-checked={on}
       aria-label={removable ? `Remove ${label}` : label}
       onPress={onPress}
-      style={[styles.chip, on && styles.chosen]}
+      style={[styles.chip, grow && styles.choice, on && styles.chosen]}
     >
       {icon && <Icon of={icon} ink={on ? 'accent' : 'muted'} size="small" />}
       <Text type="label" ink={on ? 'accent' : 'text'} numberOfLines={1}>

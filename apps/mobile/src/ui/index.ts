@@ -7,6 +7,7 @@ export * from './dialogs';
 export * from './ExportButton';
 export * from './fonts';
 export * from './form';
+export * from './FormSheet';
 export * from './Grid';
 export * from './Headline';
 export * from './Icon';

@@ -17,6 +17,7 @@ import {
 import { charged } from './charged';
 import { CUSTOM_VARIANT_IDS, customItem } from './custom-items';
 import { customer, customerDetails } from '../customers/index';
+import { promotionFields } from '../promotions/contract';
 import { formatCount } from '../text/index';
 
 export const ORDER_STATUSES = ['pending', 'completed', 'canceled'] as const;
@@ -115,8 +116,8 @@ export const orderNote = optionalText('The note', 500).nullish();
 export const spendPoints = wholeNumber('The points', 1, LIMITS.stockUnits).nullish();
 
 const manualDiscount = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('percent'), value: wholeNumber('The percent', 1, 100) }),
-  z.object({ kind: z.literal('fixed'), value: amount('The discount').min(1, 'Enter an amount above 0.') }),
+  z.object({ kind: z.literal('percent'), value: promotionFields.percent }),
+  z.object({ kind: z.literal('fixed'), value: promotionFields.amount }),
 ]);
 
 const saleLine = z
@@ -144,6 +145,8 @@ export const counterSale = z.object({
   /** The goods are in hand, so count in whatever the ledger lacks and sell. */
   correctCount: z.boolean().default(false),
 });
+
+const orderEdit = z.object({ id, lines: variantLines, deliveryFeeCents: amount('The delivery fee').optional() });
 
 const orderQuery = { scope: 'store', permission: ORDER_READERS, topics: ['orders'] } as const;
 const orderCommand = { scope: 'store', permission: 'orders', queueable: true, output: order } as const;
@@ -176,12 +179,13 @@ export const orderCalls = {
   'orders.edit': command({
     ...orderCommand,
     queueable: false,
-    input: z.object({
-      id,
-      lines: variantLines,
-      deliveryFeeCents: amount('The delivery fee').optional(),
-      note: orderNote,
-    }),
+    input: orderEdit.extend({ note: orderNote }),
+  }),
+  'orders.previewEdit': query({
+    ...orderQuery,
+    permission: 'orders',
+    input: orderEdit,
+    output: z.object({ totalCents: z.int(), refundCents: z.int() }),
   }),
   'orders.correctTender': command({
     ...orderCommand,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { amount, id, LIMITS, text } from '../calls/index';
+import type { ListedVariant } from '../stock/index';
 
 /** Something sold for a typed amount, that is not in the catalog. */
 export const customItem = z.object({
@@ -17,3 +18,25 @@ export const CUSTOM_VARIANT_IDS = Array.from({ length: LIMITS.customItems }, (_,
 export const CUSTOM_PRODUCT_ID = 'custom';
 
 export const isCustom = (variantId: string) => CUSTOM_VARIANT_IDS.includes(variantId);
+
+/** Stands for a custom item in a cart. */
+export const customVariant = (id: string, { name, priceCents, taxRateId = null }: CustomItem): ListedVariant => ({
+  id,
+  productId: CUSTOM_PRODUCT_ID,
+  productName: name,
+  priceCents,
+  taxRateId,
+  sku: '',
+  barcode: null,
+  category: '',
+  optionValues: [],
+  photoId: null,
+  costCents: null,
+  archived: false,
+  tracked: false,
+  stock: 0,
+  heldForOrders: 0,
+  lowStockThreshold: 0,
+  lowAlerted: false,
+  needsRecount: false,
+});

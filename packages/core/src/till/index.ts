@@ -57,8 +57,8 @@ export const expectedInDrawer = ({ floatCents, entries, tenders }: Shift) =>
   sumOf(entries, (entry) => entry.amountCents) +
   sumOf(tenders, (totals) => (totals.tender === 'cash' ? netOf(totals) : 0));
 
-const aboveZero = amount('The amount').min(1, 'Enter an amount above 0.');
-const cashMove = z.object({ amountCents: aboveZero, note: text('The reason', 200) });
+export const cashAmount = amount('The amount').min(1, 'Enter an amount above 0.');
+export const cashMove = z.object({ amountCents: cashAmount, note: text('The reason', 200) });
 
 const tillCommand = { scope: 'store', permission: 'orders', queueable: false, output: shift } as const;
 const tillQuery = { scope: 'store', permission: TILL_READERS, topics: ['till'] } as const;
@@ -85,7 +85,7 @@ export const tillCalls = {
   /** Without an amount, it is all that they hold. */
   'till.takeHandover': command({
     ...tillCommand,
-    input: z.object({ memberId: id, amountCents: aboveZero.optional() }),
+    input: z.object({ memberId: id, amountCents: cashAmount.optional() }),
     output: z.object({ heldCents: z.int() }),
   }),
 };

@@ -20,6 +20,7 @@ import {
   Text,
   toastFailure,
 } from '@/ui';
+import { OwnHeldCash } from '../till';
 import { describeWindow, StatusPill } from './parts';
 import { Steps } from './Steps';
 
@@ -35,6 +36,7 @@ export function TasksScreen({ isHome }: { isHome?: boolean }) {
       subtitle={tasks.data && `${tasks.data.filter(isToDo).length} to do today`}
       back={isHome ? undefined : '/more'}
     >
+      <OwnHeldCash />
       <PagedList
         from={tasks}
         keyOf={(task) => task.id}

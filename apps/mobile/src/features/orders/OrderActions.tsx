@@ -1,5 +1,5 @@
 import { contract } from '@retail-merchant/core';
-import { owedCents, tender, type Order } from '@retail-merchant/core/orders';
+import { owedCents, paidTowards, tender, type Order } from '@retail-merchant/core/orders';
 import { useState } from 'react';
 import { z } from 'zod';
 import { requireUnlock, typedAmount, useCan, useQueuedCommand, useFormat, useStore } from '@/data';
@@ -26,7 +26,7 @@ export function OrderActions({ order }: { order: Order }) {
   const complete = useQueuedCommand('orders.complete');
   const owed = owedCents(order);
   const isPending = order.status === 'pending';
-  const mayCancel = useCan()('refunds') || order.paidCents === 0;
+  const mayCancel = useCan()('refunds') || paidTowards(order) === 0;
   const close = () => setSheet(undefined);
 
   const completeOrder = () =>
@@ -113,13 +113,13 @@ function CancelSheet({ order, onClose }: OrderSheetProps) {
     schema: contract['orders.cancel'].input,
     initial: { id: order.id, reason: '' },
     async save(request) {
-      if (order.paidCents > 0) await requireUnlock('Unlock to give a refund');
+      if (paidTowards(order) > 0) await requireUnlock('Unlock to give a refund');
       await cancel.run(request, `Cancel order #${order.number}`);
       toast({ title: `Order #${order.number} is canceled` });
       onClose();
     },
   });
-  const label = order.paidCents > 0 ? `Cancel and refund ${money(order.paidCents)}` : 'Cancel this order';
+  const label = paidTowards(order) > 0 ? `Cancel and refund ${money(paidTowards(order))}` : 'Cancel this order';
   return (
     <Sheet
       title={`Cancel order #${order.number}?`}

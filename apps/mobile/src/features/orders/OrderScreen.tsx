@@ -1,17 +1,20 @@
-import { owedCents, type OrderDetail } from '@retail-merchant/core/orders';
+import { isCustom, owedCents, type OrderDetail } from '@retail-merchant/core/orders';
+import { receiptOfSale } from '@retail-merchant/core/receipts';
 import { CUSTOMER_READERS } from '@retail-merchant/core/access';
 import { router } from 'expo-router';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useAnswer, useCan, useFormat, useIsOnline, useWaitingFor } from '@/data';
-import { Column, Figure, IconButton, List, ListRow, Loaded, Notice, Pill, Row, Screen, Section, Text } from '@/ui';
+import { Column, Figure, IconButton, List, ListRow, Loaded, Notice, Pill, Row, Screen, Text } from '@/ui';
 import { MessageCustomerButton, OrderUpdates } from '../chat';
 import { ContactRows } from '../customers';
 import { OrderDeliveries } from '../deliveries';
 import { WaitingNotice } from '../offline';
-import { TENDER_NAMES } from '../payments';
 import { Refunds } from '../refunds';
 import { OrderReturns } from '../returns';
 import { OrderActions } from './OrderActions';
+import { OrderPayments } from './OrderPayments';
+import { OrderTools } from './OrderTools';
 import { paymentPill, STATUS_PILLS } from './words';
 
 export function OrderScreen({ id }: { id: string }) {
@@ -50,10 +53,10 @@ export function OrderScreen({ id }: { id: string }) {
             keyOf={(line) => line.variantId}
             header={<Summary order={loaded} />}
             footer={<Money order={loaded} />}
-            row={({ name, sku, qty, unitPriceCents }) => (
+            row={({ variantId, name, sku, qty, unitPriceCents }) => (
               <ListRow
                 title={name}
-                subtitle={`${format.count(qty)} × ${format.money(unitPriceCents)} · ${sku}`}
+                subtitle={`${format.count(qty)} × ${format.money(unitPriceCents)} · ${isCustom(variantId) ? 'Custom item' : sku}`}
                 value={format.money(unitPriceCents * qty)}
               />
             )}
@@ -76,7 +79,11 @@ function Summary({ order }: { order: OrderDetail }) {
         <Pill {...paymentPill(order)} />
       </Row>
       <Notice tone="neutral">{order.cancelReason && `Reason: ${order.cancelReason}`}</Notice>
+      <Notice tone="neutral" icon={StickyNote}>
+        {order.note}
+      </Notice>
       <Refunds orderId={order.id} />
+      <OrderTools order={order} />
       <ContactRows phone={phone} email={email} address={order.address} />
       <OrderDeliveries order={order} />
       <OrderReturns order={order} />
@@ -85,35 +92,24 @@ function Summary({ order }: { order: OrderDetail }) {
 }
 
 function Money({ order }: { order: OrderDetail }) {
-  const { money, dateTime } = useFormat();
+  const { money } = useFormat();
   const owed = owedCents(order);
+  const { steps, taxes } = receiptOfSale(order);
   return (
     <Column pad={4} gap={5}>
       <Column gap={1}>
-        {order.subtotalCents !== order.totalCents && <Figure label="Subtotal" value={money(order.subtotalCents)} />}
-        {order.discountCents > 0 && (
-          <Figure label={order.promotionName ?? 'Discount'} value={money(-order.discountCents)} />
-        )}
-        {order.taxCents > 0 && (
-          <Figure label={order.pricesIncludeTax ? 'Tax included' : 'Tax'} value={money(order.taxCents)} />
-        )}
-        {order.deliveryFeeCents > 0 && <Figure label="Delivery" value={money(order.deliveryFeeCents)} />}
+        {steps.map(({ label, cents }, at) => (
+          <Figure key={at} label={label} value={money(cents)} />
+        ))}
         <Figure strong label="Total" value={money(order.totalCents)} />
+        {order.pricesIncludeTax &&
+          taxes.map(({ label, taxCents }) => (
+            <Figure key={label} label={`Includes ${label}`} value={money(taxCents)} />
+          ))}
         {order.creditedCents > 0 && <Figure label="Returned before it was paid" value={money(-order.creditedCents)} />}
         {owed > 0 && owed < order.totalCents && <Figure label="Still owed" value={money(owed)} />}
       </Column>
-      {order.payments.length > 0 && (
-        <Section title="Payments" rows>
-          {order.payments.map(({ tender, amountCents, memberName, at }, position) => (
-            <ListRow
-              key={position}
-              title={memberName === null ? 'Paid online' : TENDER_NAMES[tender]}
-              subtitle={`${dateTime(at)} · ${memberName ?? order.paymentRef}`}
-              value={money(amountCents)}
-            />
-          ))}
-        </Section>
-      )}
+      <OrderPayments order={order} />
       {order.customer && (
         <OrderUpdates orderId={order.id} phone={order.customer.textsStopped ? null : order.customer.phone} />
       )}

@@ -1,11 +1,27 @@
 import { sumOf } from '@retail-merchant/core/collections';
 import { ORDER_STATUSES, type Order, type OrderStatus } from '@retail-merchant/core/orders';
 import { countOf } from '@retail-merchant/core/text';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useCan, useFormat, useList } from '@/data';
-import { Button, Empty, ListDetail, ListRow, PagedList, Pill, Screen, Tabs, useOpenRow } from '@/ui';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import { useState } from 'react';
+import { callServer, useCan, useFormat, useList } from '@/data';
+import { KeyboardScanner } from '@/device/KeyboardScanner';
+import {
+  Button,
+  Empty,
+  IconButton,
+  ListDetail,
+  ListRow,
+  PagedList,
+  Pill,
+  Screen,
+  Tabs,
+  toastFailure,
+  useOpenRow,
+} from '@/ui';
+import { FindOrderSheet } from './FindOrderSheet';
 import { OrderScreen } from './OrderScreen';
 import { paymentPill, STATUS_PILLS } from './words';
 
@@ -25,6 +41,13 @@ export function OrdersScreen() {
   const status = ORDER_STATUSES.find((known) => known === asked) ?? 'pending';
   const orders = useList('orders.byStatus', { status });
   const { open, openId } = useOpenRow((id) => `/order/${id}`);
+  const [isFinding, setFinding] = useState(false);
+  const isFocused = useIsFocused();
+  async function find(code: string) {
+    const { id } = await callServer('orders.find', { code });
+    setFinding(false);
+    open(id);
+  }
   const tabs = (
     <Tabs label="Status" choices={TABS} value={status} onChange={(chosen) => router.setParams({ status: chosen })} />
   );
@@ -36,12 +59,15 @@ export function OrdersScreen() {
       <Screen
         title="Orders"
         band={tabs}
+        actions={<IconButton label="Find an order" icon={ScanSearch} onPress={() => setFinding(true)} />}
         footer={
           useCan()('orders') && (
             <Button kind="secondary" icon={Phone} label="Take an order" onPress={() => router.push('/order/new')} />
           )
         }
       >
+        {isFocused && <KeyboardScanner onScan={(code) => void find(code).catch(toastFailure)} />}
+        {isFinding && <FindOrderSheet find={find} onClose={() => setFinding(false)} />}
         <PagedList
           key={status}
           from={orders}

@@ -1,11 +1,12 @@
-import type { Input, ShortVariant } from '@retail-merchant/core';
-import type { Order, Tender } from '@retail-merchant/core/orders';
-import { covers } from '@retail-merchant/core/promotions';
+import type { ShortVariant } from '@retail-merchant/core';
+import type { Tender } from '@retail-merchant/core/orders';
+import type { Receipted } from '@retail-merchant/core/receipts';
 import { variantName } from '@retail-merchant/core/stock';
 import { useCallback, useRef, useState } from 'react';
 import {
   callServer,
   isRefusal,
+  requireUnlock,
   useCommand,
   useDeviceCatalog,
   useFormat,
@@ -16,6 +17,7 @@ import {
 import { buzz } from '@/device/buzz';
 import { newId } from '@/device/ids';
 import { confirm, ListRow, Pill, Section } from '@/ui';
+import { chargedOf, receiptedOf, requestOf, type Paying } from './sale-request';
 import { usePricing, type Sale } from './usePricing';
 
 function offerCorrection(short: ShortVariant[]) {
@@ -38,9 +40,6 @@ function offerCorrection(short: ShortVariant[]) {
   });
 }
 
-/** It has no number while it waits on the device. */
-type Sold = Pick<Order, 'totalCents'> & { number?: number; lines: { variantId: string; qty: number }[] };
-
 /** Records an in-store sale for exactly the total that was shown. It resolves to undefined if none was made. */
 export function useSale() {
   const price = usePricing();
@@ -48,6 +47,7 @@ export function useSale() {
   const { store, member } = useMembership();
   const catalog = useDeviceCatalog();
   const [queued, direct] = [useQueuedCommand('orders.recordSale'), useCommand('orders.recordSale')];
+  const swap = useCommand('returns.exchange');
   // Kept until the sale is known to be in, so that no retry, by whatever tender, can make a second one.
   const orderId = useRef<string>(undefined);
   const isSelling = useRef(false);
@@ -61,61 +61,46 @@ export function useSale() {
         : [];
     });
 
-  async function record(sale: Sale, tender: Tender, correctCount: boolean): Promise<Sold> {
-    const { lines: priced, promotion, totalCents } = price(sale);
-    const { customer, entered } = sale;
-    const lines = priced.map(({ variant, qty }) => ({ variantId: variant.id, qty }));
-    const input: Input<'orders.recordSale'> = {
-      id: (orderId.current ??= newId()),
-      lines,
-      payments: [{ tender, amountCents: totalCents }],
-      correctCount,
-      ...(customer && ('id' in customer ? { customerId: customer.id } : { newCustomer: customer })),
-    };
-    // Only the server can judge a code, so that sale cannot wait on the device.
-    if (entered) return direct.run({ ...input, promotionCode: entered.code });
-
-    const charged = {
-      lines: priced.map((line) => ({
-        variantId: line.variant.id,
-        unitPriceCents: line.unitPriceCents,
-        taxRateId: line.taxRateId,
-        promoted: !!promotion && covers(promotion, line),
-      })),
-      tax: store.tax,
-      promotion: promotion && {
-        id: promotion.id,
-        kind: promotion.type === 'fixed' ? ('fixed' as const) : ('percent' as const),
-        value: promotion.value,
-      },
-    };
-    const label = `Sale of ${money(totalCents)} by ${tender}: ${priced.map(({ variant, qty }) => `${qty} × ${variantName(variant)}`).join(', ')}`;
-    const order = await queued.run(
-      { ...input, charged, sellerId: member.id, soldAt: price.now() },
-      label.slice(0, 400),
-    );
-    return order ?? { totalCents, lines };
+  async function record(sale: Sale, how: Paying, correctCount: boolean): Promise<Receipted> {
+    const priced = price(sale);
+    const input = { id: (orderId.current ??= newId()), ...requestOf(sale, priced, how), correctCount };
+    const soldAt = price.now();
+    if (sale.exchange) {
+      await requireUnlock('Unlock to give a refund');
+      return callServer('orders.get', { id: (await swap.run({ ...sale.exchange.returned, sale: input })).id });
+    }
+    const items = priced.lines.map(({ variant, qty }) => `${qty} × ${variantName(variant)}`).join(', ');
+    const tenders = input.payments.map(({ tender }) => tender).join(' and ');
+    // Only the server can judge a code or a balance of points, so those sales cannot wait on the device.
+    const order = await (input.promotionCode || input.spendPoints
+      ? direct.run(input)
+      : queued.run(
+          { ...input, charged: chargedOf(priced, store.tax), sellerId: member.id, soldAt },
+          `Sale of ${money(priced.totalCents)} by ${tenders}: ${items}`.slice(0, 400),
+        ));
+    const made = { id: input.id, createdAt: soldAt, sellerName: member.name, number: order?.number ?? null };
+    return { ...made, ...receiptedOf(sale, priced, input, store.tax) };
   }
 
-  async function send(sale: Sale, tender: Tender): Promise<Sold | undefined> {
+  async function send(sale: Sale, how: Paying): Promise<Receipted | undefined> {
     // With no server to ask, the device's own count decides.
     let short = useIsOnline.getState() ? [] : shortOnDevice(sale);
     try {
-      if (short.length === 0) return await record(sale, tender, false);
+      if (short.length === 0) return await record(sale, how, false);
     } catch (error) {
       if (isRefusal(error, 'ORDER_EXISTS')) return callServer('orders.get', { id: orderId.current ?? '' });
       if (!isRefusal(error, 'INSUFFICIENT_STOCK')) throw error;
       short = error.data?.short ?? [];
     }
-    return (await offerCorrection(short)) ? record(sale, tender, true) : undefined;
+    return (await offerCorrection(short)) ? record(sale, how, true) : undefined;
   }
 
-  async function sell(sale: Sale, tender: Tender) {
+  async function sell(sale: Sale, tender: Tender, details?: Omit<Paying, 'tender'>) {
     if (isSelling.current) return undefined;
     isSelling.current = true;
     setPaying(tender);
     try {
-      const sold = await send(sale, tender);
+      const sold = await send(sale, { tender, ...details });
       if (sold) orderId.current = undefined;
       return sold;
     } finally {
@@ -130,4 +115,4 @@ export function useSale() {
   return { sell, paying, price, abandon };
 }
 
-export const describeSold = ({ number }: Sold) => (number === undefined ? 'Saved on this device' : `Order #${number}`);
+export const describeSold = ({ number }: Receipted) => (number === null ? 'Saved on this device' : `Order #${number}`);

@@ -1,4 +1,4 @@
-import type { Order, OrderStatus, PaymentState } from '@retail-merchant/core/orders';
+import { paymentStateOf, type Order, type OrderStatus, type PaymentState } from '@retail-merchant/core/orders';
 import type { PillProps } from '@/ui';
 import { TENDER_CHOICES } from '../payments';
 
@@ -17,8 +17,16 @@ const PAYMENT_PILLS: Record<PaymentState, PillProps> = {
   partially_refunded: { label: 'Partially refunded', tone: 'neutral' },
 };
 
-export function paymentPill({ status, paymentState, paidCents, creditedCents, refundedCents }: Order): PillProps {
-  if (status === 'canceled' && paidCents > refundedCents) return { label: 'Refund due', tone: 'danger' };
+export function paymentPill(order: Order): PillProps {
+  const { status, paidCents, creditedCents, overpaidCents, refundedCents } = order;
+  // What an edit gave back says nothing about whether the order that is left has been paid.
+  const paymentState =
+    status !== 'canceled' && refundedCents <= overpaidCents
+      ? paymentStateOf({ ...order, refundedCents: 0 })
+      : order.paymentState;
+  if (order.voidedAt && paidCents === refundedCents) return { label: 'Voided' };
+  if ((status === 'canceled' || order.voidedAt) && paidCents > refundedCents)
+    return { label: 'Refund due', tone: 'danger' };
   if (paidCents === 0 && (status === 'canceled' || (paymentState === 'paid' && creditedCents > 0)))
     return { label: 'Not charged' };
   if (paymentState === 'unpaid' && paidCents > 0) return { label: 'Part paid', tone: 'warning' };

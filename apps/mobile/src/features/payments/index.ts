@@ -1,6 +1,5 @@
-import { TENDERS, type Tender } from '@retail-merchant/core/orders';
+import { TENDER_NAMES, TENDERS, type Tender } from '@retail-merchant/core/orders';
 
-export const TENDER_NAMES: Record<Tender, string> = { cash: 'Cash', card: 'Card', other: 'Other' };
 export const TENDER_CHOICES = TENDERS.map((value) => ({ value, label: TENDER_NAMES[value] }));
 
 /** What becomes of an order's balance when it is completed or delivered. */

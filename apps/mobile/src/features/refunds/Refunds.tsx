@@ -1,7 +1,8 @@
 import type { Tender } from '@retail-merchant/core/orders';
-import type { Refund } from '@retail-merchant/core/refunds';
+import { handedBack, type Refund } from '@retail-merchant/core/refunds';
 import { requireUnlock, useCan, useCommand, useFormat, useList } from '@/data';
-import { Button, Column, Notice, toastFailure } from '@/ui';
+import { Button, Column, Notice, Row, toastFailure } from '@/ui';
+import { RefundReceiptButton } from '../receipts';
 
 const HOW: Record<Tender, string> = { cash: 'in cash', card: 'to their card', other: 'the way they paid' };
 
@@ -18,9 +19,15 @@ function RefundNotice({ refund }: { refund: Refund }) {
   const mayRetry = useCan()(['refunds', 'returns']);
   if (refund.status === 'pending') return <Notice tone="accent">{`Refunding ${money(refund.amountCents)}…`}</Notice>;
   if (refund.status === 'succeeded') {
-    const shares = refund.tenders.map(({ tender, amountCents }) => `${money(amountCents)} ${HOW[tender]}`);
+    const shares = handedBack(refund).map(({ tender, amountCents }) => `${money(amountCents)} ${HOW[tender]}`);
+    const what = `${refund.exchanged.length > 0 ? 'Exchange' : 'Refund'} of ${dateTime(refund.createdAt)}`;
     return (
-      <Notice tone="success">{`Refund of ${dateTime(refund.createdAt)}: hand back ${shares.join(' and ')}.`}</Notice>
+      <Row gap={1}>
+        <Column grow>
+          <Notice tone="success">{`${what}: ${shares.length > 0 ? `hand back ${shares.join(' and ')}` : 'nothing to hand back'}.`}</Notice>
+        </Column>
+        <RefundReceiptButton refund={refund} />
+      </Row>
     );
   }
   return (
@@ -40,4 +47,10 @@ function RefundNotice({ refund }: { refund: Refund }) {
       )}
     </Column>
   );
+}
+
+export function ExchangeRefund({ orderId, saleId }: { orderId: string; saleId: string }) {
+  const returns = useList('returns.forOrder', { orderId }).data;
+  const refundId = returns?.find(({ exchangeOrderId }) => exchangeOrderId === saleId)?.refundId;
+  return refundId ? <Refunds orderId={orderId} only={refundId} /> : null;
 }

@@ -1,1 +1,1 @@
-export { Refunds } from './Refunds';
+export { ExchangeRefund, Refunds } from './Refunds';

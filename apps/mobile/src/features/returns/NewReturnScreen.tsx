@@ -1,5 +1,5 @@
 import { sumOf } from '@retail-merchant/core/collections';
-import { settleReturn, type Order } from '@retail-merchant/core/orders';
+import { settleReturn, type OrderDetail } from '@retail-merchant/core/orders';
 import type { Return } from '@retail-merchant/core/returns';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -7,6 +7,7 @@ import { requireUnlock, useAnswer, useCan, useCommand, useFormat, useList } from
 import {
   Button,
   Column,
+  Halves,
   List,
   ListRow,
   Loaded,
@@ -18,6 +19,7 @@ import {
   toastFailure,
   Toggle,
 } from '@/ui';
+import { startExchange } from '../orders';
 
 const COMMON_REASONS = ['Changed their mind', 'Does not fit', 'Faulty', 'Wrong item'];
 
@@ -32,9 +34,10 @@ export function NewReturnScreen({ id }: { id: string }) {
   );
 }
 
-function ReturnForm({ order, earlier }: { order: Order; earlier: Return[] }) {
+function ReturnForm({ order, earlier }: { order: OrderDetail; earlier: Return[] }) {
   const { money } = useFormat();
-  const finish = useCan()('refunds');
+  const can = useCan();
+  const finish = can('refunds');
   const create = useCommand('returns.create');
   const claimed = earlier.filter(({ status }) => status !== 'rejected').flatMap((each) => each.lines);
   const offered = order.lines.map((line) => ({
@@ -50,12 +53,13 @@ function ReturnForm({ order, earlier }: { order: Order; earlier: Return[] }) {
 
   const lines = Object.entries(units).flatMap(([variantId, qty]) => (qty > 0 ? { variantId, qty } : []));
   const { refundCents, creditedCents } = settleReturn(order, lines);
+  const damagedVariantIds = Object.keys(damaged).filter((variantId) => damaged[variantId]);
+  const returned = { orderId: order.id, lines, reason, damagedVariantIds };
+  const exchange = () =>
+    startExchange({ returned, orderNumber: order.number, creditCents: refundCents }, order.customer);
   async function submit() {
     if (finish) await requireUnlock('Unlock to give a refund');
-    const damagedVariantIds = Object.keys(damaged).filter((variantId) => damaged[variantId]);
-    const made = await create
-      .run({ orderId: order.id, lines, reason, finish, damagedVariantIds })
-      .catch(() => undefined);
+    const made = await create.run({ ...returned, finish }).catch(() => undefined);
     if (made) router.replace(`/return/${made.id}`);
   }
 
@@ -65,12 +69,22 @@ function ReturnForm({ order, earlier }: { order: Order; earlier: Return[] }) {
         {creditedCents > 0 && `${money(creditedCents)} goes to what is still owed for this order.`}
       </Notice>
       <Notice>{create.failure}</Notice>
-      <Button
-        label={finish ? `Refund ${money(refundCents)}` : 'Ask for approval'}
-        disabled={lines.length === 0}
-        busy={create.isRunning}
-        onPress={() => submit().catch(toastFailure)}
-      />
+      <Halves>
+        {finish && can('orders') && (
+          <Button
+            kind="secondary"
+            label="Exchange"
+            disabled={lines.length === 0 || !reason.trim()}
+            onPress={exchange}
+          />
+        )}
+        <Button
+          label={finish ? `Refund ${money(refundCents)}` : 'Ask for approval'}
+          disabled={lines.length === 0}
+          busy={create.isRunning}
+          onPress={() => submit().catch(toastFailure)}
+        />
+      </Halves>
     </>
   );
   const reasonField = (

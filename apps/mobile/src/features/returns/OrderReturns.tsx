@@ -18,7 +18,7 @@ export function OrderReturns({ order }: { order: Order }) {
           {returns.map((each) => (
             <ReturnRow
               key={each.id}
-              title="Return"
+              title={order.voidedAt ? 'Void' : each.exchangeOrderId ? 'Exchange' : 'Return'}
               of={each}
               onPress={can(['returns', 'refunds']) ? () => router.push(`/return/${each.id}`) : undefined}
             />

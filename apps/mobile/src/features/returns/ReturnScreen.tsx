@@ -115,7 +115,18 @@ export function ReturnScreen({ id }: { id: string }) {
 }
 
 function Summary({
-  of: { customerName, status, reason, rejection, refundCents, creditedCents, refundId, orderId, receivedAt },
+  of: {
+    customerName,
+    status,
+    reason,
+    rejection,
+    refundCents,
+    creditedCents,
+    refundId,
+    orderId,
+    receivedAt,
+    exchangeOrderId,
+  },
 }: {
   of: Return;
 }) {
@@ -133,6 +144,9 @@ function Summary({
         <Figure strong label={receivedAt ? 'Refund' : 'Refund once received'} value={money(refundCents)} />
       )}
       {refundId && <Refunds orderId={orderId} only={refundId} />}
+      {exchangeOrderId && (
+        <Button kind="secondary" label="Open the new sale" onPress={() => router.push(`/order/${exchangeOrderId}`)} />
+      )}
     </Column>
   );
 }

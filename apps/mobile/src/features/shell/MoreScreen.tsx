@@ -1,7 +1,10 @@
-import { ANY_FLAG, CUSTOMER_READERS, type Access } from '@retail-merchant/core/access';
+import { ANY_FLAG, CUSTOMER_READERS, PRODUCT_READERS, type Access } from '@retail-merchant/core/access';
 import { SUGGESTION_READERS } from '@retail-merchant/core/purchasing';
+import { TILL_READERS } from '@retail-merchant/core/till';
 import { router, type Href } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Barcode from 'lucide-react-native/icons/barcode';
 import Contact from 'lucide-react-native/icons/contact';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Route from 'lucide-react-native/icons/route';
@@ -33,6 +36,13 @@ interface Entry {
 
 const MENU: Record<string, Entry[]> = {
   Selling: [
+    {
+      title: 'Cash-up',
+      subtitle: 'Float, pay-outs, drivers’ cash and the count',
+      icon: Banknote,
+      href: '/till',
+      access: TILL_READERS,
+    },
     {
       title: 'Reports',
       subtitle: 'Sales, best sellers, tax and stock value',
@@ -112,6 +122,13 @@ const MENU: Record<string, Entry[]> = {
       icon: FileUp,
       href: '/import',
       access: 'catalog',
+    },
+    {
+      title: 'Barcode labels',
+      subtitle: 'Print them on a sheet or a roll',
+      icon: Barcode,
+      href: '/labels',
+      access: PRODUCT_READERS,
     },
   ],
   Store: [

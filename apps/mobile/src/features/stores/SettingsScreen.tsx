@@ -1,8 +1,9 @@
 import { storeSettings } from '@retail-merchant/core/stores';
 import { router } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Percent from 'lucide-react-native/icons/percent';
 import Plug from 'lucide-react-native/icons/plug';
-import { typedCount, useCan, useCommand, useStore } from '@/data';
+import { optionalAmount, typedCount, useCan, useCommand, useFormat, useStore } from '@/data';
 import {
   Button,
   FormSelect,
@@ -19,10 +20,12 @@ import {
 import { AlertPreferences } from '../notifications';
 import { COUNTRY_CHOICES, CURRENCY_CHOICES, TIME_ZONE_CHOICES } from './regions';
 
-const schema = storeSettings.extend({
-  defaultThreshold: typedCount(storeSettings.shape.defaultThreshold),
-  returnWindowDays: typedCount(storeSettings.shape.returnWindowDays),
-});
+const schemaIn = (currency: string) =>
+  storeSettings.extend({
+    defaultThreshold: typedCount(storeSettings.shape.defaultThreshold),
+    returnWindowDays: typedCount(storeSettings.shape.returnWindowDays),
+    pointValueCents: optionalAmount(currency, storeSettings.shape.pointValueCents).transform((cents) => cents ?? 0),
+  });
 
 export function SettingsScreen() {
   if (useCan()('owner')) return <OwnerSettings />;
@@ -37,9 +40,11 @@ export function SettingsScreen() {
 
 function OwnerSettings() {
   const { name, address, currency, timezone, country, defaultThreshold, returnWindowDays, hasChannelKey } = useStore();
+  const { taxId, receiptFooter, pointValueCents, tax } = useStore();
+  const { amountText } = useFormat();
   const update = useCommand('stores.update');
   const { form, control, submit, isSaving, isEdited, failure } = useSavingForm({
-    schema,
+    schema: schemaIn(currency),
     initial: {
       name,
       address,
@@ -48,6 +53,9 @@ function OwnerSettings() {
       country,
       defaultThreshold: String(defaultThreshold),
       returnWindowDays: String(returnWindowDays),
+      taxId,
+      receiptFooter,
+      pointValueCents: pointValueCents > 0 ? amountText(pointValueCents) : '',
     },
     async save(settings) {
       await update.run(settings);
@@ -88,6 +96,25 @@ function OwnerSettings() {
             label="Currency"
             hint="It is fixed once the store has a product."
             choices={CURRENCY_CHOICES}
+          />
+        </Section>
+        <Section rows>
+          <ListRow
+            icon={Percent}
+            title="Tax"
+            subtitle={tax.rates.map((rate) => `${rate.name} ${rate.percent}%`).join(', ') || 'Off'}
+            onPress={() => router.push('/tax')}
+          />
+        </Section>
+        <Section title="Receipts and points">
+          <FormText control={control} name="taxId" label="Tax id" hint="Printed under the address." />
+          <FormText control={control} name="receiptFooter" label="Receipt footer" placeholder="Thank you!" multiline />
+          <FormText
+            control={control}
+            name="pointValueCents"
+            label="A loyalty point is worth"
+            hint="Left empty, points cannot be spent."
+            inputMode="decimal"
           />
         </Section>
         <Section title="Stock and returns">

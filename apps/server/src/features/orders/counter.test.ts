@@ -205,6 +205,7 @@ describe('editing a pending order', () => {
     const [mug, clerk] = [await shop.addItem('MUG'), await shop.addMember('Clerk')];
     const { id } = await shop.shopperOrders([[mug, 3]], { paymentRef: 'pi_1' });
     const fewer = { id, lines: linesOf([mug, 1]) };
+    expect(await clerk.call('orders.previewEdit', fewer)).toEqual({ totalCents: 1000, refundCents: 2000 });
     expect((await refusalOf(clerk.call('orders.edit', fewer))).status).toBe(403);
     expect(await shop.call('orders.edit', fewer)).toMatchObject({ totalCents: 1000, refundedCents: 2000 });
 

@@ -1,3 +1,4 @@
+import type { ParsedInput } from '@retail-merchant/core';
 import { indexBy } from '@retail-merchant/core/collections';
 import { basketLinesOf, paidTowards, pointsThatFit, priceBasket } from '@retail-merchant/core/orders';
 import { covers } from '@retail-merchant/core/promotions';
@@ -78,25 +79,33 @@ async function followWithStock(tx: StoreWriting, before: OrderRecord, after: Ord
   await ledger.save();
 }
 
+async function planEdit(context: StoreReading, { id, lines, deliveryFeeCents }: ParsedInput<'orders.previewEdit'>) {
+  const before = await loadOrder(context, id);
+  requirePending(before);
+  const wanted = oneLinePerVariant(await loadVariants(context, lines));
+  const ordered = indexBy(before.lines, (line) => line.variantId);
+  requireOnSale(wanted.filter(({ variant, qty }) => qty > (ordered.get(variant.id)?.qty ?? 0)));
+  const { rows, changes } = await reprice(context, before, wanted, deliveryFeeCents ?? before.deliveryFeeCents);
+  return { before, rows, changes, refundCents: Math.max(0, paidTowards(before) - changes.totalCents) };
+}
+
+export const previewEdit = handle('orders.previewEdit', async (context, edit) => {
+  const { changes, refundCents } = await planEdit(context, edit);
+  return { totalCents: changes.totalCents, refundCents };
+});
+
 export const editOrder = handle('orders.edit', {
   recall: recallOrder,
   awaitsJobs: true,
-  async run(tx, { id, lines, deliveryFeeCents, note }) {
-    const before = await loadOrder(tx, id);
-    requirePending(before);
-    const wanted = oneLinePerVariant(await loadVariants(tx, lines));
-    const ordered = indexBy(before.lines, (line) => line.variantId);
-    requireOnSale(wanted.filter(({ variant, qty }) => qty > (ordered.get(variant.id)?.qty ?? 0)));
-
-    const { rows, changes } = await reprice(tx, before, wanted, deliveryFeeCents ?? before.deliveryFeeCents);
-    const surplusCents = Math.max(0, paidTowards(before) - changes.totalCents);
-    if (surplusCents > 0) requireAccess(tx.member, 'refunds');
+  async run(tx, { note, ...edit }) {
+    const { before, rows, changes, refundCents } = await planEdit(tx, edit);
+    if (refundCents > 0) requireAccess(tx.member, 'refunds');
     const updated = await updateOrder(tx, before, {
       ...changes,
-      overpaidCents: before.overpaidCents + surplusCents,
+      overpaidCents: before.overpaidCents + refundCents,
       note: note === undefined ? before.note : note || null,
     });
-    await tx.db.deleteFrom('orderLines').where('storeId', '=', tx.store.id).where('orderId', '=', id).execute();
+    await tx.db.deleteFrom('orderLines').where('storeId', '=', tx.store.id).where('orderId', '=', edit.id).execute();
     await insertRows(tx.db, 'orderLines', rows);
 
     const after = { ...updated, lines: rows };

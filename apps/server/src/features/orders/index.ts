@@ -1,6 +1,6 @@
 import type { Feature } from '../../platform/index';
 import { cancel, complete, createOrder, recordPayment, recordSale } from './commands';
-import { editOrder } from './edit';
+import { editOrder, previewEdit } from './edit';
 import { findOrder, getOrder, listOrders, ordersOfCustomer } from './queries';
 import { listToReview, logDiscarded, markReviewed } from './review';
 
@@ -19,6 +19,7 @@ export const orders: Feature = [
   complete,
   cancel,
   editOrder,
+  previewEdit,
   getOrder,
   findOrder,
   listOrders,

@@ -26,9 +26,10 @@ describe('a void', () => {
     expect((await refusalOf(shop.call('orders.void', { id: again.id }))).code).toBe('ORDER_HAS_RETURNS');
   });
 
-  test('takes the delivery fee with it, and leaves nothing owed', async () => {
+  test('takes the delivery fee with it, leaves nothing owed, and works where returns are off', async () => {
     const shop = await openShop(server);
     const mug = await shop.addItem('MUG');
+    await shop.call('stores.update', { returnWindowDays: 0 });
     const { id } = await shop.shopperOrders([[mug, 1]]);
     await shop.call('orders.edit', { id, lines: one(mug), deliveryFeeCents: 400 });
     await shop.call('orders.recordPayment', { id, tender: 'card', amountCents: 1100 });

@@ -20,10 +20,12 @@ interface ReturnRequest {
   exchangeOrderId?: string;
 }
 
-function requireWithinWindow({ store, now }: StoreWriting, { number, status, completedAt }: OrderRecord) {
+function requireWithinWindow({ store, now }: StoreWriting, { number, status, completedAt, voidedAt }: OrderRecord) {
   if (!completedAt)
     throw conflict('ORDER_NOT_COMPLETED', `Order #${number} is ${status}, and only a completed order can be returned.`);
-  if (now <= addMilliseconds(completedAt, store.returnWindowDays * DAY_MS)) return;
+  // A shop that takes no returns still makes mistakes.
+  const days = Math.max(store.returnWindowDays, voidedAt ? 1 : 0);
+  if (now <= addMilliseconds(completedAt, days * DAY_MS)) return;
   const completedOn = localDate(completedAt, store.timezone);
   throw conflict(
     'RETURN_WINDOW',

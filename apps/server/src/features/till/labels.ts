@@ -6,7 +6,7 @@ export const labelBars = handle('labels.bars', async (_, { codes }) => {
   const { toSVG } = await import('bwip-js/node');
   const items = [];
   for (const code of codes) {
-    items.push({ code, svg: toSVG({ bcid: 'code128', text: code, height: 10 }) });
+    items.push({ code, svg: toSVG({ bcid: 'code128', text: code, scale: 1 }) });
     await letOthersRun();
   }
   return wholeList(items);

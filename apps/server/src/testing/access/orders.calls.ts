@@ -17,6 +17,7 @@ export default {
   'orders.complete': ['OMC', (has) => ({ id: has.pending })],
   'orders.cancel': ['OMC', (has) => ({ id: has.pending, reason: 'No' })],
   'orders.edit': ['OMC', (has) => ({ id: has.pending, lines: [{ variantId: has.variant, qty: 2 }] })],
+  'orders.previewEdit': ['OMC', (has) => ({ id: has.pending, lines: [{ variantId: has.variant, qty: 2 }] })],
   'orders.void': ['OM', (has) => ({ id: has.sale })],
   'orders.correctTender': [
     'OM',

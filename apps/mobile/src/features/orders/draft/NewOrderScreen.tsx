@@ -9,22 +9,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, useState } from 'react';
 import { useAnswer, useCommand, useFormat, useHandedText, useSnapshot } from '@/data';
-import {
-  Button,
-  Chip,
-  Choices,
-  Figure,
-  Loaded,
-  Notice,
-  Page,
-  Row,
-  Screen,
-  Section,
-  TextField,
-  useLeaveGuard,
-} from '@/ui';
+import { Button, Chip, Choices, Loaded, Notice, Page, Row, Screen, Section, TextField, useLeaveGuard } from '@/ui';
 import { CustomerPicker } from '../../customers';
-import { CodeSheet } from '../sell/SaleExtras';
+import { Adjustments } from '../Adjustments';
+import { CodeSheet } from '../sell/discounts';
 import { usePricing } from '../usePricing';
 import { DraftLineRow, ItemSheet, PasteSheet } from './parts';
 
@@ -64,6 +52,7 @@ function OrderForm({ customerId, drafted }: { customerId: string | undefined; dr
   const [entered, setEntered] = useState<Promotion>();
   const [handover, setHandover] = useState<'pickup' | 'delivery'>('pickup');
   const [address, setAddress] = useState('');
+  const [note, setNote] = useState('');
   const [sheet, setSheet] = useState<'customer' | 'item' | 'paste' | 'code'>();
   const close = () => setSheet(undefined);
   const leave = useLeaveGuard(lines.length > 0);
@@ -85,6 +74,7 @@ function OrderForm({ customerId, drafted }: { customerId: string | undefined; dr
       customerId: customer?.id ?? '',
       lines: cart.map(({ variant, qty }) => ({ variantId: variant.id, qty })),
       promotionCode: entered?.code,
+      note,
       address: handover === 'delivery' ? address : null,
     });
     leave(() => router.replace(`/order/${id}`));
@@ -93,9 +83,7 @@ function OrderForm({ customerId, drafted }: { customerId: string | undefined; dr
   const footer = (
     <>
       <Notice>{create.failure ?? priced.codeProblem}</Notice>
-      {priced.promotion && priced.discountCents > 0 && (
-        <Figure label={priced.promotion.name} value={money(-priced.discountCents)} />
-      )}
+      <Adjustments of={priced} />
       <Button
         label={missing ?? `Place order for ${money(priced.totalCents)}`}
         disabled={!!missing}
@@ -134,6 +122,7 @@ function OrderForm({ customerId, drafted }: { customerId: string | undefined; dr
         <Section>
           <Choices label="How they get it" choices={HANDOVERS} value={handover} onChange={setHandover} />
           {handover === 'delivery' && <TextField label="Address" value={address} onChangeText={setAddress} />}
+          <TextField label="Note" value={note} onChangeText={setNote} />
         </Section>
       </Page>
       {sheet === 'customer' && <CustomerPicker onPick={setPicked} onClose={close} />}

@@ -77,7 +77,15 @@ export function DraftLineRow({ line, onChange }: { line: DraftLine; onChange(lin
   );
 }
 
-export function ItemSheet({ onPick, onClose }: { onPick(variant: ListedVariant): void; onClose(): void }) {
+export function ItemSheet({
+  title = 'Add item',
+  onPick,
+  onClose,
+}: {
+  title?: string | undefined;
+  onPick(variant: ListedVariant): void;
+  onClose(): void;
+}) {
   const [search, setSearch] = useState('');
   const products = useList('products.list', { search }, { keepPrevious: true });
   function pick(variant: ListedVariant) {
@@ -85,7 +93,7 @@ export function ItemSheet({ onPick, onClose }: { onPick(variant: ListedVariant):
     onClose();
   }
   return (
-    <Sheet tall title="Add item" onClose={onClose}>
+    <Sheet tall title={title} onClose={onClose}>
       <Column pad={4}>
         <SearchField label="Search name, SKU or barcode" value={search} onChangeText={setSearch} />
       </Column>

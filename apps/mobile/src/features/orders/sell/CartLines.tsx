@@ -2,9 +2,10 @@ import { lineQuantity, type CartLine } from '@retail-merchant/core/orders';
 import { variantName } from '@retail-merchant/core/stock';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useFormat } from '@/data';
-import { Button, Column, confirm, Empty, List, ListRow, Stepper } from '@/ui';
+import { Button, Column, confirm, Empty, Halves, List, ListRow, Stepper, toastFailure } from '@/ui';
 import { useScannerAwareField } from '../../scanning';
 import { addToCart, clearCart, setQuantity, useCart } from './cart';
+import { park } from './parked';
 
 async function askToClear() {
   if (await confirm({ title: 'Clear the cart?', yes: 'Clear', danger: true })) clearCart();
@@ -24,7 +25,10 @@ export function CartLines({ onScan }: { onScan(code: string): void }) {
       row={(line) => <Line key={line.variant.id} {...line} onScan={onScan} />}
       footer={
         <Column pad={2}>
-          <Button kind="quietDanger" label="Clear the cart" onPress={askToClear} />
+          <Halves>
+            <Button kind="quietDanger" label="Clear the cart" onPress={askToClear} />
+            <Button kind="quiet" label="Park the cart" onPress={() => park().catch(toastFailure)} />
+          </Halves>
         </Column>
       }
     />

@@ -1,73 +1,81 @@
-import { text } from '@retail-merchant/core';
-import type { Promotion } from '@retail-merchant/core/promotions';
+import { countOf } from '@retail-merchant/core/text';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Percent from 'lucide-react-native/icons/percent';
+import Plus from 'lucide-react-native/icons/plus';
+import Star from 'lucide-react-native/icons/star';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
-import { z } from 'zod';
-import { callServer } from '@/data';
-import { Button, Chip, FilterBar, FormText, Notice, Sheet, useSavingForm, VERBATIM } from '@/ui';
+import { useCan, useFormat, useStore } from '@/data';
+import { Chip, FilterBar, type IconShape } from '@/ui';
 import { CustomerPicker } from '../../customers';
 import type { Sale } from '../usePricing';
-import { useExtras } from './cart';
+import { setCustomer, setDiscount, useExtras } from './cart';
+import { CodeSheet, DiscountSheet, PointsSheet } from './discounts';
+import { CustomItemSheet, NoteSheet } from './extra-sheets';
+import { useParked } from './parked';
+import { ParkedSheet } from './ParkedSheet';
 
-/** The customer and the code. They stand with the cart, out of the quick sale's way. */
+type SheetName = 'customer' | 'code' | 'discount' | 'points' | 'custom' | 'note' | 'parked';
+
+/** All that a sale can have besides its items. It stands with the cart, out of the quick sale's way. */
 export function SaleExtras() {
-  const { customer, entered } = useExtras();
-  const [sheet, setSheet] = useState<'customer' | 'code'>();
+  const { money } = useFormat();
+  const { customer, entered, discount, spendPoints, note, exchange } = useExtras();
+  const parkedCount = useParked().length;
+  const [sheet, setSheet] = useState<SheetName>();
   const close = () => setSheet(undefined);
+  const mayDiscount = useCan()('promotions');
+  const pointHolder =
+    useStore().pointValueCents > 0 && customer && 'id' in customer && customer.loyaltyPoints > 0 && customer;
+
   function choose(chosen: Sale['customer']) {
-    useExtras.setState({ customer: chosen });
+    setCustomer(chosen);
     close();
   }
+  /** Opens its sheet, or once something is chosen, names that and takes it out. */
+  const chip = (
+    name: SheetName,
+    icon: IconShape,
+    label: string,
+    chosen?: string | null,
+    remove = () => setDiscount({}),
+  ) => (
+    <Chip icon={icon} label={chosen ?? label} removable={!!chosen} onPress={chosen ? remove : () => setSheet(name)} />
+  );
   return (
     <FilterBar>
-      <Chip
-        icon={UserRound}
-        label={customer?.name ?? 'Add customer'}
-        removable={!!customer}
-        onPress={() => (customer ? useExtras.setState({ customer: undefined }) : setSheet('customer'))}
-      />
-      <Chip
-        icon={BadgePercent}
-        label={entered?.code ?? 'Add code'}
-        removable={!!entered}
-        onPress={() => (entered ? useExtras.setState({ entered: undefined }) : setSheet('code'))}
-      />
-      {sheet === 'customer' && <CustomerPicker onClose={close} onPick={choose} onUnsaved={choose} />}
-      {sheet === 'code' && (
-        <CodeSheet onEntered={(promotion) => useExtras.setState({ entered: promotion })} onClose={close} />
+      {exchange && (
+        <Chip
+          icon={ArrowLeftRight}
+          label={`Exchange of #${exchange.orderNumber}`}
+          removable
+          onPress={() => useExtras.setState({ exchange: undefined })}
+        />
       )}
-    </FilterBar>
-  );
-}
+      {parkedCount > 0 && chip('parked', CirclePause, `Parked (${parkedCount})`)}
+      {chip('customer', UserRound, 'Add customer', customer?.name, () => setCustomer(undefined))}
+      {pointHolder && chip('points', Star, 'Spend points', spendPoints ? countOf(spendPoints, 'point') : null)}
+      {chip('code', BadgePercent, 'Add code', entered?.code)}
+      {mayDiscount &&
+        chip(
+          'discount',
+          Percent,
+          'Discount',
+          discount && `${discount.kind === 'fixed' ? money(discount.value) : `${discount.value}%`} off`,
+        )}
+      {chip('custom', Plus, 'Custom item')}
+      {chip('note', StickyNote, note || 'Note')}
 
-export function CodeSheet({
-  onEntered,
-  onClose,
-}: {
-  onEntered(promotion: Promotion | undefined): void;
-  onClose(): void;
-}) {
-  const { control, submit, isSaving, failure } = useSavingForm({
-    schema: z.object({ promotionCode: text('The code', 40) }),
-    initial: { promotionCode: '' },
-    async save({ promotionCode }) {
-      onEntered((await callServer('promotions.forTill', { code: promotionCode })).items[0]);
-      onClose();
-    },
-  });
-  return (
-    <Sheet title="Promotion code" onClose={onClose} footer={<Button label="Apply" busy={isSaving} onPress={submit} />}>
-      <FormText
-        control={control}
-        name="promotionCode"
-        label="Code"
-        autoFocus
-        {...VERBATIM}
-        autoCapitalize="characters"
-        onSubmitEditing={submit}
-      />
-      <Notice>{failure}</Notice>
-    </Sheet>
+      {sheet === 'customer' && <CustomerPicker onClose={close} onPick={choose} onUnsaved={choose} />}
+      {sheet === 'code' && <CodeSheet onEntered={(promotion) => setDiscount({ entered: promotion })} onClose={close} />}
+      {sheet === 'discount' && <DiscountSheet onClose={close} />}
+      {sheet === 'points' && pointHolder && <PointsSheet customer={pointHolder} onClose={close} />}
+      {sheet === 'custom' && <CustomItemSheet onClose={close} />}
+      {sheet === 'note' && <NoteSheet onClose={close} />}
+      {sheet === 'parked' && <ParkedSheet onClose={close} />}
+    </FilterBar>
   );
 }

@@ -1,8 +1,10 @@
+import type { Customer } from '@retail-merchant/core/customers';
 import { quantityIn, withQuantity, type Cart, type CartLine } from '@retail-merchant/core/orders';
 import type { ListedVariant } from '@retail-merchant/core/stock';
+import { router } from 'expo-router';
 import { create } from 'zustand';
 import { callServer, useSession } from '@/data';
-import type { Sale } from '../usePricing';
+import type { Exchange, Sale } from '../usePricing';
 
 /** Outside React, so that a tap redraws one tile and the total, not the whole grid. */
 export const useCart = create<Cart>(() => []);
@@ -15,6 +17,25 @@ const change = (edit: (cart: Cart) => Cart) => useCart.setState(edit, true);
 export function clearCart() {
   change(() => []);
   clearExtras();
+}
+
+export const currentSale = (): Sale => ({ cart: useCart.getState(), ...useExtras.getState() });
+
+export function loadSale({ cart, ...extras }: Sale) {
+  change(() => cart);
+  useExtras.setState(extras, true);
+}
+
+/** An order has one discount, so each takes the place of the others. */
+export const setDiscount = (chosen: Pick<Sale, 'entered' | 'discount' | 'spendPoints'>) =>
+  useExtras.setState({ entered: undefined, discount: undefined, spendPoints: undefined, ...chosen });
+
+export const setCustomer = (customer: Sale['customer']) => useExtras.setState({ customer, spendPoints: undefined });
+
+export function startExchange(exchange: Exchange, customer: Customer | null) {
+  setCustomer(customer ?? undefined);
+  useExtras.setState({ exchange });
+  router.dismissTo('/sell');
 }
 
 export const setQuantity = (variant: ListedVariant, qty: number) => change((cart) => withQuantity(cart, variant, qty));
@@ -37,7 +58,10 @@ export async function refreshOffer() {
 
 /** Keeps the cart at the catalog's prices, so that what is shown is what the store asks now. */
 export function followPrices(current: (variantId: string) => ListedVariant | undefined) {
-  const isStale = ({ variant }: CartLine) => (current(variant.id) ?? variant).priceCents !== variant.priceCents;
+  function isStale({ variant }: CartLine) {
+    const { priceCents, taxRateId } = current(variant.id) ?? variant;
+    return priceCents !== variant.priceCents || taxRateId !== variant.taxRateId;
+  }
   if (useCart.getState().some(isStale))
     change((cart) => cart.map(({ variant, qty }) => ({ variant: current(variant.id) ?? variant, qty })));
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { PLAN } from '../../testing/access/samples';
-import { openShop, refusalOf, useServer } from '../../testing/index';
-import { findWrongTotals } from '../reports/index';
+import { PLAN } from './testing/access/samples';
+import { openShop, refusalOf, useServer } from './testing/index';
+import { findWrongTotals } from './features/reports/index';
 
 const server = useServer();
 const close = (shop, countedCents = 0) => shop.call('till.close', { countedCents });

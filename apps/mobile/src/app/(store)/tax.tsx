@@ -1,0 +1,10 @@
+import { Needs } from '@/features/shell/Needs';
+import { TaxScreen } from '@/features/stores/TaxScreen';
+
+export default function Route() {
+  return (
+    <Needs access="owner">
+      <TaxScreen />
+    </Needs>
+  );
+}

@@ -1,0 +1,3 @@
+export { ReceiptSheet, RefundReceiptButton } from './ReceiptSheet';
+export { packingSlip } from './packing-slip';
+export { print } from './printout';

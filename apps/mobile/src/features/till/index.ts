@@ -1,0 +1,1 @@
+export { OwnHeldCash } from './held-cash';

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Sheet } from './Sheet';
+
+interface FormSheetProps {
+  title: string;
+  /** What its one button says. */
+  action: string;
+  /** From `useSavingForm`. */
+  of: { submit(): unknown; isSaving: boolean; failure: string | undefined };
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function FormSheet({ title, action, of: { submit, isSaving, failure }, onClose, children }: FormSheetProps) {
+  return (
+    <Sheet title={title} onClose={onClose} footer={<Button label={action} busy={isSaving} onPress={submit} />}>
+      {children}
+      <Notice>{failure}</Notice>
+    </Sheet>
+  );
+}
