@@ -32,6 +32,8 @@ async function printed(page, name) {
 async function onPaper(page, html, read) {
   const paper = await page.context().newPage();
   await paper.setContent(html);
+  // A printer has more dots than a screen.
+  await paper.addStyleTag({ content: 'html { zoom: 2.5 }' });
   return read(paper).finally(() => paper.close());
 }
 

@@ -38,16 +38,14 @@ const STYLE = `
   .mark svg, .qr { flex: none; width: 100%; height: 100% }
   .label > p { font-size: 7pt; text-align: center; white-space: nowrap }`;
 
-/** The thinnest bar, in millimetres. The first two are whole dots of a label printer, which can print no finer. */
+/** The thinnest bar, in millimetres. These are three and two dots of a label printer, and finer ones do not scan. */
 const BAR_WIDTHS = [0.375, 0.25];
-const FINEST_ON_SHEETS = 0.2;
 const QUIET_BARS = 10;
 
 function barsThatFit(svg: string | undefined, stock: LabelStock) {
   if (!svg) return undefined;
   const length = Number(/viewBox="0 0 (\d+)/.exec(svg)?.[1]);
-  const widths = stock === 'roll' ? BAR_WIDTHS : [...BAR_WIDTHS, FINEST_ON_SHEETS];
-  const barMm = widths.find((mm) => (length + 2 * QUIET_BARS) * mm <= LABEL_STOCK[stock].width - 2);
+  const barMm = BAR_WIDTHS.find((mm) => (length + 2 * QUIET_BARS) * mm <= LABEL_STOCK[stock].width - 2);
   if (!barMm) return undefined;
   return new Markup(
     svg.replace(

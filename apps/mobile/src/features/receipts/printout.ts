@@ -45,7 +45,7 @@ const COMMON_STYLE = `
 
 export const SHEET_STYLE = `
   @page { margin: 18mm }
-  header { display: flex; justify-content: space-between; gap: 10mm }
+  header { display: flex; align-items: start; justify-content: space-between; gap: 10mm }
   section { margin-top: 7mm }
   .qr { flex: none; width: 30mm }
   .lines th { border-bottom: 1.5pt solid }
