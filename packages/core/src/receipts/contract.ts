@@ -15,7 +15,7 @@ export const receiptCalls = {
     input: z.object({ orderId: id, refundId: id.nullish(), customerId: id.nullish() }),
     output: message.pick({ carrier: true }),
   }),
-  /** Each code in Code 128, as an SVG picture whose thinnest bar is one unit wide. */
+  /** Each code in Code 128, as the widths of its bars and spaces in turn, the thinnest being 1. */
   'labels.bars': query({
     scope: 'store',
     permission: PRODUCT_READERS,
@@ -23,6 +23,6 @@ export const receiptCalls = {
     input: z.object({
       codes: z.array(z.string().regex(FITS_BARS, 'A code has 1 to 40 ASCII characters.')).max(LIMITS.pageRows),
     }),
-    output: page(z.object({ code: z.string(), svg: z.string() })),
+    output: page(z.object({ code: z.string(), widths: z.array(z.int()) })),
   }),
 };

@@ -24,10 +24,10 @@ const STOCK_CHOICES = (Object.keys(LABEL_STOCK) as LabelStock[]).map((value) => 
 
 async function barsFor(wanted: Cart) {
   const codes = [...new Set(wanted.map(({ variant }) => codeOf(variant)))].filter((code) => FITS_BARS.test(code));
-  const bars = new Map<string, string>();
+  const bars = new Map<string, number[]>();
   while (codes.length > 0) {
     const { items } = await callServer('labels.bars', { codes: codes.splice(0, LIMITS.pageRows) });
-    for (const { code, svg } of items) bars.set(code, svg);
+    for (const { code, widths } of items) bars.set(code, widths);
   }
   return bars;
 }

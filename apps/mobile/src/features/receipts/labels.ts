@@ -1,5 +1,5 @@
 import { variantName, type ListedVariant } from '@retail-merchant/core/stock';
-import { A4, Markup, markup, printout, qrCode } from './printout';
+import { A4, markup, printout, qrCode } from './printout';
 
 /** In millimetres. The two sheets are those that most makers sell, Avery as L7159 and 5160. */
 export const LABEL_STOCK = {
@@ -42,23 +42,23 @@ const STYLE = `
 const BAR_WIDTHS = [0.375, 0.25];
 const QUIET_BARS = 10;
 
-function barsThatFit(svg: string | undefined, stock: LabelStock) {
-  if (!svg) return undefined;
-  const length = Number(/viewBox="0 0 (\d+)/.exec(svg)?.[1]);
+function barsThatFit(widths: readonly number[] | undefined, stock: LabelStock) {
+  if (!widths) return undefined;
+  // Filled shapes, since a browser prints a thin stroke as a hairline.
+  let [length, path] = [0, ''];
+  for (const [at, width] of widths.entries()) {
+    if (at % 2 === 0) path += `M${length} 0h${width}v1h-${width}z`;
+    length += width;
+  }
   const barMm = BAR_WIDTHS.find((mm) => (length + 2 * QUIET_BARS) * mm <= LABEL_STOCK[stock].width - 2);
   if (!barMm) return undefined;
-  return new Markup(
-    svg.replace(
-      '<svg',
-      `<svg preserveAspectRatio="none" shape-rendering="crispEdges" style="width: ${length * barMm}mm"`,
-    ),
-  );
+  return markup`<svg viewBox="0 0 ${length} 1" preserveAspectRatio="none" style="width: ${length * barMm}mm"><path d="${path}"/></svg>`;
 }
 
 /** A code that has no bars, or too many for the label, is printed as a QR code. */
 export function labelPages(
   variants: readonly ListedVariant[],
-  bars: ReadonlyMap<string, string>,
+  bars: ReadonlyMap<string, number[]>,
   stock: LabelStock,
   money: (cents: number) => string,
 ) {

@@ -2,7 +2,7 @@ import { renderSVG } from 'uqr';
 import { printHtml, type Paper } from '@/device/print';
 import { toastFailure } from '@/ui';
 
-export class Markup {
+class Markup {
   constructor(readonly text: string) {}
 }
 
