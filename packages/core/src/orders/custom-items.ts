@@ -27,6 +27,7 @@ export const customVariant = (id: string, { name, priceCents, taxRateId = null }
   priceCents,
   taxRateId,
   sku: '',
+  originalSku: null,
   barcode: null,
   category: '',
   optionValues: [],
