@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'apps/mobile/src/testing/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'apps/mobile/src/testing/**', 'apps/server/src/testing/access/**'];
 
 export default defineConfig(
   globalIgnores(['dist', 'data', '**/.expo', '**/expo-env.d.ts', 'test-results']),

@@ -19,7 +19,8 @@ async function faultsAt(page, url) {
   for (const { id, impact, nodes } of violations)
     if (impact === 'serious' || impact === 'critical') faults.push(`${id}: ${nodes[0].html.slice(0, 200)}`);
   if (await page.getByText(/could not be loaded|stopped working/).count()) faults.push('It shows a failure');
-  if (process.env.SCREENSHOTS) await page.screenshot({ path: test.info().outputPath(`${url.replace(/\W+/g, '-')}.png`) });
+  if (process.env.SCREENSHOTS)
+    await page.screenshot({ path: test.info().outputPath(`${url.replace(/\W+/g, '-')}.png`) });
   page.off('console', note);
   return faults.map((fault) => `${url} ${fault}`);
 }

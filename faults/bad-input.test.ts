@@ -97,8 +97,7 @@ test.each(['SQLite', 'PostgreSQL'])('on %s, bad input gives no 5xx, no hang and 
     const calls = [];
     for (const name of members) {
       const [caller, good] = await goodCall(name, store, server);
-      const all = badInputs(contract[name].input, good instanceof FormData ? {} : good);
-      const inputs = all.filter(() => turn++ % STRIDE === 0);
+      const inputs = badInputs(contract[name].input, good).filter(() => turn++ % STRIDE === 0);
       calls.push({ name, caller, good, byRightness: groupBy(inputs, ({ isRight }) => isRight) });
     }
     const before = await settledRows(installation);

@@ -17,7 +17,12 @@ export async function shopForRoutes(server) {
   const shop = await openShop(server, { name: 'The Old Harbour Master’s General Store and Tea Rooms' });
   const idOf = async (name, input) => (await shop.call(name, input)).id;
   await shop.call('stores.setTax', { pricesIncludeTax: false, rates: [{ name: 'Sales tax', percent: 8.25 }] });
-  const draft = { sku: 'MUG-SPECKLED-OATMEAL-SECOND-EDITION-0001', priceCents: 12_345_678, costCents: 999, stock: 1200 };
+  const draft = {
+    sku: 'MUG-SPECKLED-OATMEAL-SECOND-EDITION-0001',
+    priceCents: 12_345_678,
+    costCents: 999,
+    stock: 1200,
+  };
   const product = await shop.call('products.create', { name: LONG_NAME, category: 'Ceramics', variants: [draft] });
   const [mug] = product.variants;
   const customer = { name: 'Maximiliana Featherstonehaugh-Cholmondeley', phone: '+13125550142' };
@@ -30,10 +35,18 @@ export async function shopForRoutes(server) {
   const ids = {
     chat: message.conversationId,
     customer: order.customerId,
-    delivery: await idOf('deliveries.create', { orderId: order.id, address: LONG_NAME, driverMemberId: self.id, ...window }),
+    delivery: await idOf('deliveries.create', {
+      orderId: order.id,
+      address: LONG_NAME,
+      driverMemberId: self.id,
+      ...window,
+    }),
     order: sale.id,
     product: product.id,
-    promotion: await idOf('promotions.create', runningPromotion({ name: 'Midwinter clearance of ceramics', code: 'TEN' })),
+    promotion: await idOf(
+      'promotions.create',
+      runningPromotion({ name: 'Midwinter clearance of ceramics', code: 'TEN' }),
+    ),
     purchase: await idOf('purchases.save', { supplierId: null, lines }),
     return: await idOf('returns.create', { orderId: sale.id, lines, reason: 'Chipped' }),
     stock: mug.id,

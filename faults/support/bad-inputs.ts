@@ -3,6 +3,7 @@ import { z } from 'zod';
 type Path = (string | number)[];
 type Shape = z.core.JSONSchema.JSONSchema;
 
+const HOLE = '<here>';
 const DEPTH = 100_000;
 const listOf = (count: number, json: string) => `[${Array<string>(count).fill(json).join()}]`;
 
@@ -61,15 +62,26 @@ function withValue(input: unknown, [step, ...rest]: Path, value: unknown): unkno
   return typeof step === 'number' ? [inner] : { ...holder, [step]: inner };
 }
 
-/** The good input, with each place in turn given each wrong value. */
+/** A form carries only text, and its file is whatever stands in that field. */
+function asForm(input: unknown) {
+  const asText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value));
+  const fields = Object.fromEntries(Object.entries(input ?? {}).map(([name, value]) => [name, asText(value)]));
+  return { ...fields, file: { name: fields.file, bytes: new Uint8Array() } };
+}
+
+/** The good input, with each place in turn given each wrong value. `isRight` marks those that the contract allows. */
 export function badInputs(schema: z.ZodType, good: object) {
+  const isForm = good instanceof FormData;
+  const read = (json: string) => schema.safeParse(isForm ? asForm(JSON.parse(json)) : (JSON.parse(json) ?? {})).data;
   const shape = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
   const paths = new Map(pathsOf(shape, []).map((path) => [path.join('.'), path]));
   return [...paths].flatMap(([place, path]) => {
-    const template = JSON.stringify(withValue(good, path, '<here>'));
+    const template = JSON.stringify(withValue(isForm ? Object.fromEntries(good.entries()) : good, path, HOLE));
+    // A field of one choice in a union means nothing in another.
+    const isIgnored = place !== '' && JSON.stringify(read(template))?.includes(HOLE) === false;
     return Object.entries({ ...NEVER_RIGHT, ...SOMETIMES_RIGHT }).map(([name, value]) => {
-      const json = () => template.replace('"<here>"', () => value);
-      const isRight = name in SOMETIMES_RIGHT && schema.safeParse(JSON.parse(json()) ?? {}).success;
+      const json = () => template.replace(`"${HOLE}"`, () => value);
+      const isRight = isIgnored || (name in SOMETIMES_RIGHT && read(json()) !== undefined);
       return { label: `${name} in ${place || 'the body'}`, place, value, json, isRight };
     });
   });

@@ -17,6 +17,7 @@ import { addWebApp, asksForScreen } from './web-app';
 
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+const MAX_DROPPED_BYTES = 32 * 1024 * 1024;
 const HEALTH_TIMEOUT_MS = 2000;
 
 export async function createHttpServer(
@@ -52,6 +53,8 @@ export async function createHttpServer(
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const refusal = refusalFor(error);
     if (refusal.status >= 500) request.log.error({ err: error }, 'A request failed');
+    // Hanging up on a caller who is still sending would lose them the reason, so the rest is read and dropped.
+    if (Number(request.headers['content-length']) <= MAX_DROPPED_BYTES) reply.removeHeader('connection');
     return reply.status(refusal.status).send(refusal.toJSON());
   });
   app.setNotFoundHandler((request, reply) => {
