@@ -55,7 +55,10 @@ function Panel({ title, onClose, footer, tall, children }: SheetProps) {
         {tall ? (
           <Column grow>{children}</Column>
         ) : (
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            contentContainerStyle={[styles.content, !footer && styles.last]}
+            keyboardShouldPersistTaps="handled"
+          >
             {children}
           </ScrollView>
         )}
@@ -82,5 +85,6 @@ const useStyles = makeStyles((colors) => ({
   dialog: { width: SIZE.dialog, borderRadius: RADIUS * 2, marginBottom: space(6) },
   tall: { height: SIZE.column },
   titleBar: { flexDirection: 'row', alignItems: 'center', paddingLeft: space(4), padding: space(2) },
+  last: { paddingBottom: space(4) },
   content: { paddingHorizontal: space(4), paddingBottom: space(2), gap: space(4) },
 }));

@@ -33,11 +33,18 @@ describe('reading an amount', () => {
     ['1.250', /two ways/],
     ['0.125', /more than 2 decimals/],
     ['-4', /negative/],
+    ['2.2E+01', /scientific notation/],
     ['1e3', /not a number/],
     ['1.2.3', /not a number/],
     ['$', /not a number/],
   ])('%s is refused', (text, reason) => {
     expect(readAmount(text, 'USD')).toEqual({ error: expect.stringMatching(reason) });
+  });
+
+  test('signs in letters and full-width digits are read, and another currency’s code is not', () => {
+    const written = ['R$ 12,50', '12,50 zł', 'kr. 12,50', '$12.50 USD', '１２．５０'];
+    expect(written.map((text) => readAmount(text, 'USD'))).toEqual(written.map(() => ({ value: 1250 })));
+    expect(readAmount('12.50 EUR', 'USD')).toHaveProperty('error');
   });
 
   test('a known decimal mark settles what could be read two ways', () => {

@@ -26,7 +26,11 @@ function readWith(mark: DecimalMark, written: string, decimals: number): number 
  * a float. Where it could be read two ways, the known mark decides; without one that is an error.
  */
 export function readNumber(text: string, decimals: number, knownMark?: DecimalMark): Reading {
-  const written = text.trim().replace(/\s/g, ' ');
+  const written = text
+    .trim()
+    .replace(/\s/g, ' ')
+    .replace(/[０-９．，]/g, (wide) => wide.normalize('NFKC'));
+  if (/^\d[\d.,]*E[+-]\d+$/i.test(written)) return { error: `“${text}” is in scientific notation. Write it out.` };
   if (/^[-−]\s?[\d.,]/.test(written)) return { error: `“${text}” is negative.` };
   const readings = DECIMAL_MARKS.map((mark) => readWith(mark, written, decimals));
   const preferred = knownMark && readWith(knownMark, written, decimals);
@@ -56,5 +60,5 @@ const signsOf = memoize((currency: string) => {
 /** An amount in minor units. A currency sign or the store's own code may stand beside it. */
 export function readAmount(text: string, currency: string, knownMark?: DecimalMark): Reading {
   const bare = text.trim().replace(signsOf(currency), '');
-  return readNumber(/\d/.test(bare) ? bare.trim() : text, decimalsOf(currency), knownMark);
+  return readNumber(/\p{Nd}/u.test(bare) ? bare.trim() : text, decimalsOf(currency), knownMark);
 }

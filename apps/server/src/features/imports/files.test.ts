@@ -89,6 +89,7 @@ test('a file that is no table, or is past a limit, is refused whole, with the ca
       /10,000,000 cells/,
     ],
     [csv('A,Pen,,,,1,1,0', 'B,"Pen,,,,1,1,0', 'C,Pen,,,,1,1,0'), /Row 2 has a quotation mark/],
+    [`${HEADER}\nA, ${'"'.repeat(4_000_001)}`, /Row 1 has a quotation mark/],
     [`${HEADER},price\n`, /“price” twice/],
     [`${HEADER}${',x'.repeat(1000)}\n`, /1,000 columns/],
     [csv(...Array(50_001).fill('A,B,,,,1,1,0')), /50,000 rows/],

@@ -1,13 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { conflict, invalid, notFound } from '@retail-merchant/core';
+import { conflict, notFound } from '@retail-merchant/core';
 import type { FileLayout, PreviewRow } from '@retail-merchant/core/imports';
-import { csvAnswer, fromJson, insertRows, newId, toJson, workerPool } from '../../platform/index';
+import { csvAnswer, fromJson, insertRows, newId, toJson } from '../../platform/index';
 import type { Cell, Json, StoreReading, StoreWriting } from '../../platform/index';
 import type { FileReading } from './files/file-reading';
-import type { FileTask } from './read-file.worker';
+import type { FileTask } from './read-file';
+import { readUpload } from './readers';
 import type { ImportKind } from './tables';
-
-const READER_MEMORY_MB = 512;
 
 /** What importing one part would do to the store as it is now. */
 export interface Plan<Row, Counts> {
@@ -23,16 +22,6 @@ interface Importer<Part, Row, Counts> {
   header: string[];
   plan(context: StoreReading, part: Part): Promise<Plan<Row, Counts>>;
 }
-
-const readers = workerPool<FileTask, FileReading<unknown>>(import.meta.url, 'read-file', {
-  resourceLimits: { maxOldGenerationSizeMb: READER_MEMORY_MB },
-});
-
-const readFile = (task: FileTask) =>
-  readers.run(task).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    throw invalid('This file holds too much to read at once. Split it, and import each piece.', 'file');
-  });
 
 /** The steps that every import shares: read and keep a file, commit it a part at a time, and list what was left out. */
 export function importFlow<Part, Row extends PreviewRow, Counts>({ kind, header, plan }: Importer<Part, Row, Counts>) {
@@ -61,7 +50,7 @@ export function importFlow<Part, Row extends PreviewRow, Counts>({ kind, header,
 
   return {
     async read(context: StoreReading, task: FileTask) {
-      const reading = await readFile(task);
+      const reading = await readUpload(task);
       return { ...reading, rows: await previewRows(context, reading.parts) };
     },
 

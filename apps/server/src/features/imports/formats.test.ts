@@ -40,7 +40,7 @@ test('Shopify’s newer column names are read too', async () => {
   const shop = await openShop(server);
   const file = `Title,URL handle,Product category,Status,SKU,Option1 name,Option1 value,Price,Inventory tracker,Inventory quantity
 Mug,mug,Home > Mugs,Active,M1,Color,Red,9.00,shopify,3
-,mug,,,M2,,Blue,9.00,shopify,1`;
+Blue mug,mug,,,M2,,Blue,9.00,shopify,1`;
   await importFile(shop, file);
   expect(await productsOf(shop)).toMatchObject([{ category: 'Mugs', variants: [{ stock: 3 }, { stock: 1 }] }]);
 });
@@ -61,7 +61,7 @@ test('WooCommerce: variations find their parent by SKU or id, wherever it stands
 8,variation,tee-red,"Tee - Red",1,,1,5,15,20,,tee,Color,Red,Size,
 7,variable,tee,Tee,1,Soft\\nand light,1,,,,"Clothing > Shirts, Sale",,Color,"Red, Blue",Size,"S, M"
 9,variation,tee-blue,"Tee - Blue, M",1,,1,'-1,,21,,id:7,Size,M,Color,Blue
-10,"simple, virtual",song,Song,'-1,,1,,,3,Music,,Format,MP3,,
+10,"simple, virtual",song,Song,'-1,,1,,,3,Music,set,Format,MP3,,
 11,grouped,set,Set,1,,1,,,,,,,,,
 12,simple,free,No price,1,,1,2,,,,,,,,`;
   const read = await preview(shop, file);
@@ -86,7 +86,7 @@ test('Square: the first location is used until another is chosen, and namesakes 
   const shop = await openShop(server);
   const file = `Token,Item Name,Variation Name,SKU,Categories,GTIN,Price,Archived,Current Quantity Dock St,Stock Alert Count Dock St,Price Dock St,Current Quantity Market,Stock Alert Count Market,Price Market
 T1,Latte,Regular,,"DRINKS (ABCDEFGHIJKLMNOPQRSTUVWX), NEW",,4.00,N,,,,,,4.50
-T2,Latte,Large,,,,5.00,N,,,,,,
+T2,Latte,Large,,,,5.00,N,Yes,,,,,
 T3,Soup,Regular,,,5012345678900,6.00,N,2.5,1,,8,3,
 T4,Soup,Regular,,,,7.00,N,,,,,,
 T5,Cake,Regular,,,,variable,N,,,,,,
@@ -102,7 +102,10 @@ T6,Pie,,,,,3.00,Y,,,,,,`;
     rejected: [{ row: 5, message: expect.stringMatching(/variable/) }],
   });
   expect(await productsOf(shop)).toMatchObject([
-    { category: 'DRINKS', variants: [{ optionValues: ['Regular'], priceCents: 400, tracked: false }, {}] },
+    {
+      category: 'DRINKS',
+      variants: [{ optionValues: ['Regular'], priceCents: 400, tracked: false }, { tracked: false }],
+    },
     { name: 'Soup', optionNames: [], variants: [{ stock: 2, needsRecount: true, barcode: '5012345678900' }] },
     { name: 'Soup', variants: [{ priceCents: 700 }] },
   ]);
@@ -136,7 +139,9 @@ test('any other file is matched by common names, in any order and case, or as th
     format: null,
     mapping: { stock: 0, price: 1, name: 3, option1: 4 },
   });
-  expect((await preview(shop, file, { mapping: { name: 3 } })).rows[0].errors).toEqual(['The price is missing.']);
+  expect((await preview(shop, file, { mapping: { name: 3 } })).rows[0].errors).toEqual([
+    'No column was found for the price.',
+  ]);
   expect((await refusalOf(preview(shop, file, { mapping: { name: 9 } }))).message).toMatch(/no column 10/);
   await importFile(shop, file, { mapping: { name: 3, price: 2, option1: 4 } });
   expect(await productsOf(shop)).toMatchObject([{ optionNames: ['Size'], variants: [{ priceCents: 600 }, {}] }]);
@@ -162,6 +167,16 @@ test('SKUs are mended with a note, and the original is still found after an edit
   const [found] = await productsOf(shop, { search: long });
   await shop.call('products.update', { ...found, name: 'Renamed' });
   expect(await productsOf(shop, { search: long })).toMatchObject([{ name: 'Renamed' }]);
+});
+
+test('what a spreadsheet adds is not taken for data: a row of totals, and a barcode’s number format', async () => {
+  const shop = await openShop(server);
+  const { rows } = await preview(shop, 'Item,Price,EAN\nPen,1,"5,012,345,678,900"\nInk,2,5012345678917.0\nTotal,3,');
+  expect(rows).toMatchObject([
+    { barcode: '5012345678900' },
+    { barcode: '5012345678917' },
+    { errors: [expect.stringMatching(/row of totals/)] },
+  ]);
 });
 
 test('a product with more variants than ours hold comes in as several', async () => {

@@ -50,7 +50,7 @@ test('each bad row says what is wrong with it', async () => {
   const shop = await openShop(server);
   const rows = {
     'A B,Pen,,,,1,1,0': /spaces/,
-    'B,,,,,1,1,0': /name cannot be empty/,
+    'B,,,,,1,1,0': /name is missing/,
     'C,Pen,,,,,1,0': /price is missing/,
     'D,Pen,,,,free,1,0': /Price: “free” is not a number/,
     'E,Pen,,,,1,-3,0': /Stock: “-3” is negative/,

@@ -20,7 +20,7 @@ test('each change is previewed, and a blank cell changes nothing', async () => {
       ],
     },
     { outcome: 'unchanged' },
-    { outcome: 'error', errors: ['The name cannot be empty.'] },
+    { outcome: 'error', errors: ['The name is missing.'] },
   ]);
   expect(await shop.call('imports.commit', { id })).toMatchObject({ variantsCreated: 0, variantsUpdated: 1 });
   expect(await productsOf(shop, { search: 'kitchen' })).toMatchObject([

@@ -20,9 +20,11 @@ export function readCsv(bytes: Uint8Array, knows: KnowsName): Table {
   return parse(decode(bytes, bytes), knows);
 }
 
-/** The parser takes a quote as opening a cell only if no space comes before it. */
+/** The parser takes a quote as opening a cell only if no space comes before it. Unbounded, this overflows the stack. */
 const unpad = (text: string, delimiter: string) =>
-  text.includes(' "') ? text.replace(new RegExp(`(^|[${delimiter}\r\n]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2') : text;
+  text.includes(' "')
+    ? text.replace(new RegExp(`(^|[${delimiter}\r\n]) *("[^"]*(?:""[^"]*){0,9999}")`, 'g'), '$1$2')
+    : text;
 
 function parse(text: string, knows: KnowsName): Table {
   // Splitting at LF also reads CRLF and a mix of the two, since cells are trimmed.

@@ -26,6 +26,7 @@ export const HEADER_SEARCH_ROWS = 30;
 export const unreadable = (message: string) => invalid(message, 'file');
 export const tooManyRows = () =>
   unreadable(`A file can have at most ${formatCount(LIMITS.fileRows)} rows. Split it, and import each piece.`);
+const tooManyColumns = () => unreadable(`A file can have at most ${formatCount(LIMITS.fileColumns)} columns.`);
 export const notATable = () =>
   unreadable('This file is not a table with rows and columns. Save it as CSV or as an Excel workbook (.xlsx).');
 
@@ -69,9 +70,6 @@ export function bestReading<Reading extends { rows: string[][] }>(readings: Read
     })
     .sort((a, b) => b.header.knownNames - a.header.knownNames || b.header.names.length - a.header.names.length);
   if (!best) throw notATable();
-  if (best.header.names.length > LIMITS.fileColumns) {
-    throw unreadable(`A file can have at most ${formatCount(LIMITS.fileColumns)} columns.`);
-  }
   return best;
 }
 
@@ -85,6 +83,7 @@ export function startTable({ names, position }: Header) {
     add(written: string[]): number {
       row += 1;
       if (row > LIMITS.sheetRows) throw tooManyRows();
+      if (written.length > LIMITS.fileColumns) throw tooManyColumns();
       const cells = written.map((cell) => cell.trim());
       if (row < 1 || !cells.some(Boolean)) return row;
       if (table.rows.push({ row, cells }) > LIMITS.fileRows) throw tooManyRows();
@@ -92,3 +91,7 @@ export function startTable({ names, position }: Header) {
     },
   };
 }
+
+/** A file's first bytes, which tell its kind. Phones often lose its name and type. */
+export const signatureOf = (bytes: Uint8Array) => Buffer.from(bytes.subarray(0, 4)).toString('hex');
+export const isZip = (bytes: Uint8Array) => signatureOf(bytes) === '504b0304';

@@ -1,4 +1,5 @@
 import type { Remarks } from '../files/cells';
+import type { Field } from './format';
 
 export type Figure = 'price' | 'cost' | 'stock' | 'threshold';
 
@@ -45,4 +46,6 @@ export interface ProductPart {
   products: FileProduct[];
   choices: ProductChoices;
   blankStockIsUntracked: boolean;
+  /** Those that the file has a column for. */
+  fields: Field[];
 }

@@ -1,6 +1,7 @@
 import { groupBy } from '@retail-merchant/core/collections';
 import type { DecimalMark } from '@retail-merchant/core/money';
-import type { Remarks } from '../files/cells';
+import { fold } from '@retail-merchant/core/text';
+import { shortened, type Remarks } from '../files/cells';
 import type { Cells, ColumnNames } from '../files/columns';
 
 type OptionField = `option${number}` | `optionName${number}`;
@@ -59,7 +60,7 @@ export function skip(row: SourceRow, why: string) {
 }
 
 export const siblingsBy = (rows: SourceRow[], field: Field) => [
-  ...groupBy(rows, (row) => row.cells[field] || row).values(),
+  ...groupBy(rows, (row) => fold(row.cells[field] ?? '') || row).values(),
 ];
 
 /** For exports that give a product's name, and the like, on its first row only. */
@@ -67,6 +68,14 @@ export function fillDown(siblings: SourceRow[], ...fields: Field[]) {
   for (const field of [...fields, ...OPTION_NUMBERS.map((number) => `optionName${number}` as const)]) {
     const given = siblings.find(({ cells }) => cells[field])?.cells[field];
     if (given) for (const { cells } of siblings) cells[field] ||= given;
+  }
+  const name = siblings[0]?.cells.name;
+  for (const row of siblings) {
+    const { cells, notes } = row;
+    if (cells.handle && !name) notes.push(`No row with the handle “${shortened(cells.handle)}” gives a name.`);
+    if (cells.name === name || !hasOptions(row)) continue;
+    notes.push(`The name of row ${siblings[0]?.row}, which has the same handle, is used.`);
+    cells.name = name ?? '';
   }
 }
 

@@ -22,7 +22,12 @@ function lineOf(product: Details, variant: Values, currency: string, more: Parti
   const line: Line = {
     ...product,
     ...variant,
-    ...{ option1, option2, option3, optionName1, optionName2, optionName3 },
+    option1,
+    option2,
+    option3,
+    optionName1,
+    optionName2,
+    optionName3,
     price: money(variant.priceCents, currency),
     cost: money(variant.costCents, currency),
     stock: variant.tracked === false ? null : variant.stock,

@@ -112,10 +112,14 @@ class Planner {
     const target = holder && this.byId.get(holder.productId);
     if (holder && target) return this.judgeKnown(product, row, holder, target);
     if (row.errors.length === 0 || !this.part.choices.updateExisting) {
-      if (product.name === '') row.errors.push('The name cannot be empty.');
-      if (row.priceCents === null && !row.unread.price) row.errors.push('The price is missing.');
+      if (product.name === '') row.errors.push(this.describeMissing('name'));
+      if (row.priceCents === null && !row.unread.price) row.errors.push(this.describeMissing('price'));
     }
     return { outcome: row.errors.length > 0 ? 'error' : 'create' };
+  }
+
+  private describeMissing(field: 'name' | 'price') {
+    return this.part.fields.includes(field) ? `The ${field} is missing.` : `No column was found for the ${field}.`;
   }
 
   private judgeKnown(product: RatedProduct, row: FileRow, holder: ListedVariantRow, target: Target): Verdict {
@@ -159,7 +163,11 @@ class Planner {
       return;
     }
     this.created.push({
-      ...{ name, description, category, taxRateId, variants },
+      name,
+      description,
+      category,
+      taxRateId,
+      variants,
       archived: archived ?? false,
       photoIds: [],
       optionNames: optionNames.map((optionName, at) => optionName || `Option ${at + 1}`),

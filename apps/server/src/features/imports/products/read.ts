@@ -23,7 +23,7 @@ export interface ProductFile {
 /** Without a handle, rows that share a name and have options are one product, and any other row stands alone. */
 function productOf(source: SourceRow) {
   const { handle, name } = source.cells;
-  return name && (handle || hasOptions(source)) ? `${handle ?? ''}\n${fold(name)}` : source;
+  return name && (handle || hasOptions(source)) ? fold(`${handle ?? ''}\n${name}`) : source;
 }
 
 /** A matched column called Size holds an option of that name. */
@@ -34,12 +34,23 @@ function nameOptionsAfterColumns(sources: SourceRow[], header: string[], places:
   }
 }
 
+const TOTAL = /^((grand |sub)?totals?|sum|summe|gesamt|totale|totaal|итого|合計):?$/i;
+
+/** A sheet that is kept by hand often ends in a sum, which must not go on sale. */
+function doubtTotal(last: SourceRow | undefined) {
+  const { handle, sku, name } = last?.cells ?? {};
+  const labels = [handle, sku, name].flatMap((cell) => cell || []);
+  if (labels.length === 1 && TOTAL.test(labels.join()))
+    last?.errors.push('This looks like a row of totals, not a product.');
+}
+
 /** Reads any format's products, and finds every error that the file shows by itself. */
 export async function readProducts(file: ProductFile): Promise<FileReading<ProductPart>> {
   const table = await readTable(file.bytes, knowsProductColumn);
   const { format, places, locations, location } = recognise(table.header, file);
   const { repairs, blankStockIsUntracked = false } = format;
   const sources = rowsByField(table, places).map((row) => ({ ...row, ...firstRemarks(row), isSkipped: false }));
+  doubtTotal(sources.at(-1));
   format.translate?.(sources);
   if (format.name === null) nameOptionsAfterColumns(sources, table.header, places);
 
@@ -66,7 +77,7 @@ export async function readProducts(file: ProductFile): Promise<FileReading<Produ
     parts: inParts(
       products,
       ({ rows }) => rows.length,
-      (part) => ({ products: part, choices: file.choices, blankStockIsUntracked }),
+      (part) => ({ products: part, choices: file.choices, blankStockIsUntracked, fields: [...places.keys()] }),
     ),
   };
 }

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { MAX_SKU_LENGTH, productFields, skuKey, suggestSku } from '@retail-merchant/core/catalog';
+import { fold } from '@retail-merchant/core/text';
 import { cut, hasLostDigits, passes, shortened } from '../files/cells';
 import type { FileProduct } from './file-product';
 
@@ -47,18 +48,17 @@ export function mendSkus(products: FileProduct[]) {
 
   for (const { name, row } of toMend) {
     const original = cut(row.sku.replace(/[\0\p{Surrogate}]/gu, ''), ORIGINAL_LENGTH);
-    const identity = [original, name, ...row.optionValues].join('\n');
+    const identity = fold([original, name, ...row.optionValues].join('\n'));
     const unspaced = original.replace(/\s+/g, '-');
     const isUsable = original !== '' && !hasLostDigits(original);
     row.originalSku = original;
-    if (!isUsable) row.sku = tagged(suggestSku(name, row.optionValues), identity);
+    if (!isUsable) row.sku = tagged(suggestSku(name.normalize(), row.optionValues), identity);
     else row.sku = claim(unspaced) ? unspaced : tagged(unspaced, identity);
-    row.notes.push(`${faultOf(original)} It becomes ${row.sku}.`);
+    row.notes.push(original ? `${faultOf(original)} It becomes ${row.sku}.` : 'The SKU is blank, so one is made up.');
   }
 }
 
 function faultOf(sku: string): string {
-  if (sku === '') return 'The SKU is blank.';
   if (hasLostDigits(sku)) return lostDigits(sku);
   const fault =
     sku.length > MAX_SKU_LENGTH ? 'is too long' : /\s/.test(sku) ? 'has spaces' : 'is on an earlier row too';

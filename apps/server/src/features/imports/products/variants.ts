@@ -16,7 +16,12 @@ const LABELS = { price: 'Price', cost: 'Cost', stock: 'Stock', threshold: 'Thres
 /** Enough decimals for a weighed quantity, or an average cost. */
 const FINE_DECIMALS = 6;
 const FEW_DECIMALS = /([.,])\d{1,2}\D*$/;
+/** A barcode with thousands marks, or with a decimal of zero. */
+const AS_A_NUMBER = /^(\d{8,14}|\d{1,3}([.,\s]\d{3}){2,4})([.,]0{1,2})?$/;
 const BELOW_ONE = /^0([.,])\d{3}/;
+
+/** Such as "Yes" or "n/a", which other systems write where they keep no count. */
+const isWord = (cell = '') => !/\p{Nd}/u.test(cell);
 
 /** The mark that all of the file's unmistakable figures use. It settles those such as "1,250". */
 export function decimalMarkOf(rows: readonly SourceRow[], assumed: DecimalMark | undefined): DecimalMark | undefined {
@@ -81,7 +86,9 @@ export function readVariant(source: SourceRow, { currency, repairs, decimalMark 
   }
 
   function readBarcode() {
-    const barcode = code('barcode', 'barcode');
+    const written = code('barcode', 'barcode');
+    const barcode = repairs && AS_A_NUMBER.test(written) ? written.replace(/[.,]0{1,2}$|\D/g, '') : written;
+    if (barcode !== written) notes.push(`The barcode ${written} was written as a number, and becomes ${barcode}.`);
     if (!hasLostDigits(barcode)) return passes(productFields.barcode, barcode, lesser) || !repairs ? barcode : '';
     notes.push(`A spreadsheet has turned the barcode into ${barcode} and lost its digits, so it is left out.`);
     return '';
@@ -98,7 +105,8 @@ export function readVariant(source: SourceRow, { currency, repairs, decimalMark 
     optionValues: [],
     priceCents: figure('price', readPrice, productFields.priceCents, errors),
     costCents: figure('cost', readCost, productFields.costCents, lesser),
-    stock: tracked === false ? null : figure('stock', readStock, productFields.stock, errors),
+    stock:
+      tracked === false ? null : figure('stock', readStock, productFields.stock, isWord(cells.stock) ? lesser : errors),
     lowStockThreshold: figure('threshold', readCount, productFields.lowStockThreshold, lesser),
     tracked,
     needsRecount,

@@ -24,6 +24,9 @@ export const shopify: Format = {
   translate(rows) {
     for (const siblings of siblingsBy(rows, 'handle')) {
       const variants = new Set(siblings.filter((row) => row.cells.price || row.cells.sku || hasOptions(row)));
+      if ([...variants].every(({ cells }) => /^(default( title)?)?$/i.test(cells.option1 ?? ''))) {
+        for (const { cells } of variants) cells.option1 = '';
+      }
       fillDown(siblings, 'name', 'type', 'category', 'archived');
       for (const row of siblings) {
         const { cells } = row;
@@ -31,7 +34,6 @@ export const shopify: Format = {
         if (!variants.has(row) && (variants.size > 0 || row !== siblings[0])) {
           skip(row, 'This row holds no variant, only a picture or more about its product.');
         }
-        if (variants.size === 1 && /^default( title)?$/i.test(cells.option1 ?? '')) cells.option1 = '';
         if (cells.tracked !== undefined) cells.tracked = cells.tracked ? 'yes' : 'no';
         cells.category = cells.type || (cells.category?.split('>').at(-1)?.trim() ?? '');
         cells.archived &&= /^(archived|draft)$/i.test(cells.archived) ? 'yes' : 'no';

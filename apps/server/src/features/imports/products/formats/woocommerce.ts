@@ -25,21 +25,20 @@ export const wooCommerce: Format = {
     ...optionColumns('Attribute # name', 'Attribute # value(s)'),
   },
   translate(rows) {
-    const parents = new Map<string | undefined, SourceRow>();
+    const parents = new Map<string, SourceRow>();
     for (const row of rows.filter(({ cells }) => !cells.parent)) {
       parents.set(`id:${row.cells.id}`, row);
       if (row.cells.sku && !parents.has(row.cells.sku)) parents.set(row.cells.sku, row);
     }
-    const named = new Set(rows.map(({ cells }) => parents.get(cells.parent)));
+    // Older exports name a parent for the members of a group too.
+    const parentOf = ({ cells: { type, parent } }: SourceRow) =>
+      parent && (!type || /variation/i.test(type)) ? (parents.get(parent) ?? parents.get(`id:${parent}`)) : undefined;
+    const named = new Set(rows.map(parentOf));
 
     for (const row of rows) {
       const { cells } = row;
-      const parent = parents.get(cells.parent);
+      const parent = parentOf(row);
       cells.category = firstCategory(cells.category);
-      if (cells.stock === 'parent') {
-        cells.stock = '';
-        row.notes.push('Its stock was counted on the parent product, so it is not tracked.');
-      }
       if (parent) {
         Object.assign(cells, { handle: String(parent.row), name: parent.cells.name, description: '', category: '' });
         continue;
