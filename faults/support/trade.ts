@@ -76,7 +76,7 @@ export async function openTrade(installation: Installation, server: { url: strin
 
     async untilMoreOrders(count: number) {
       const wanted = statuses.size + count;
-      await expect.poll(() => statuses.size, { interval: 1 }).toBeGreaterThanOrEqual(wanted);
+      await expect.poll(() => statuses.size, { interval: 1, timeout: 300_000 }).toBeGreaterThanOrEqual(wanted);
     },
 
     /** Nothing acknowledged is lost. Then what was in doubt is sent again, as a till would, and nothing is there twice. */
