@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { overhear } from '../apps/server/src/testing/live';
 import { queryPostgres } from '../apps/server/src/testing/postgres';
 import { callerFor, openShop, PASSWORD, refusalOf, runningPromotion } from '../apps/server/src/testing/shop';
@@ -39,6 +39,28 @@ test(`${ROUNDS} rounds of killing a process or crashing PostgreSQL lose no ackno
   }
   console.log(`PostgreSQL, ${ROUNDS} faults: ${trade.figures()}`);
 });
+
+// It takes the half minute for which PostgreSQL waits.
+if (isLong) {
+  test('a process that freezes in the middle of a sale does not keep the store’s lock', async () => {
+    const { installation, servers, query } = await twoProcesses();
+    const trade = await openTrade(installation, servers[0]);
+    const lockHolders = () => query(`select 1 from pg_locks where locktype = 'advisory' and granted`);
+    async function freezeInTransaction() {
+      process.kill(servers[1].pid, 'SIGCONT');
+      await trade.untilMoreOrders(20);
+      process.kill(servers[1].pid, 'SIGSTOP');
+      return lockHolders();
+    }
+    onTestFinished(async () => void (await servers[1].stop('SIGKILL')));
+    await trade.during([servers[1]], async () => {
+      await expect.poll(freezeInTransaction).toHaveLength(1);
+      await expect.poll(lockHolders, { interval: 500 }).toEqual([]);
+      await servers[1].stop('SIGKILL');
+    });
+    await trade.audit(servers[0]);
+  });
+}
 
 test('200 shoppers racing over two processes get exactly the 10 units and the code’s 5 uses', async () => {
   const { installation, servers } = await twoProcesses();
