@@ -38,6 +38,13 @@ test('a product whose price would fall below zero is skipped and named', async (
   expect(await prices()).toEqual([400, 0, 99]);
 });
 
+test('a level that makes many products low at once raises no flood of alerts', async () => {
+  const { shop, change } = await shopWith(...Array(21).fill(100));
+  await change({ kind: 'threshold', lowStockThreshold: 50 });
+  expect(await productsOf(shop, { lowStock: true })).toHaveLength(21);
+  expect((await shop.call('notifications.list', {})).items).toEqual([]);
+});
+
 test('category, tax rate and threshold are set, and stock and deletion are left alone', async () => {
   const { shop, items, ids, change } = await shopWith(100, 200);
   const { tax } = await shop.call('stores.setTax', { pricesIncludeTax: true, rates: [{ name: 'VAT', percent: 20 }] });

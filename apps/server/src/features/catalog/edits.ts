@@ -9,6 +9,9 @@ import { openStock } from './create';
 import { productRow, variantRow, type NewProduct, type NewVariant } from './rows';
 import { refuseTakenSkus } from './rules';
 
+/** Raising a whole catalog's low-stock level must not send a push for every product. */
+const MOST_ALERTS = 20;
+
 type EditedVariant = NewVariant & { id?: string | undefined; seenStock?: number | undefined };
 type SavedVariant = ListedVariantRow & { retired: number };
 
@@ -143,7 +146,7 @@ async function saveStock(tx: StoreWriting, matches: Match[], leftOut: SavedVaria
     if (draft.needsRecount) ledger.askForRecount(saved);
     counts.push(stockChangeEntry(saved, 'count', delta));
   }
-  await ledger.save();
+  await ledger.save({ mostAlerts: MOST_ALERTS });
   await logActivity(tx, ...counts);
 }
 

@@ -88,7 +88,7 @@ test('Square: the first location is used until another is chosen, and namesakes 
 T1,Latte,Regular,,"DRINKS (ABCDEFGHIJKLMNOPQRSTUVWX), NEW",,4.00,N,,,,,,4.50
 T2,Latte,Large,,,,5.00,N,Yes,,,,,
 T3,Soup,Regular,,,5012345678900,6.00,N,2.5,1,,8,3,
-T4,Soup,Regular,,,,7.00,N,,,,,,
+T4,Soup,Regular,,Lunch,,7.00,N,,,,,,
 T5,Cake,Regular,,,,variable,N,,,,,,
 T6,Pie,,,,,3.00,Y,,,,,,`;
   expect(await preview(shop, file, { location: 'Market' })).toMatchObject({
@@ -106,8 +106,13 @@ T6,Pie,,,,,3.00,Y,,,,,,`;
       category: 'DRINKS',
       variants: [{ optionValues: ['Regular'], priceCents: 400, tracked: false }, { tracked: false }],
     },
-    { name: 'Soup', optionNames: [], variants: [{ stock: 2, needsRecount: true, barcode: '5012345678900' }] },
-    { name: 'Soup', variants: [{ priceCents: 700 }] },
+    {
+      name: 'Soup',
+      category: '',
+      optionNames: [],
+      variants: [{ stock: 2, needsRecount: true, barcode: '5012345678900' }],
+    },
+    { name: 'Soup', category: 'Lunch', variants: [{ priceCents: 700 }] },
   ]);
   expect(await importFile(shop, file.split('\n')[0])).toMatchObject({ productsCreated: 0, rejected: [] });
 });

@@ -86,7 +86,8 @@ export class StockLedger {
     this.changed.add(level);
   }
 
-  async save() {
+  /** Where more than `mostAlerts` variants turn low at once, they count as low, but raise none. */
+  async save({ mostAlerts = Infinity } = {}) {
     const { db, store, emit, announce } = this.tx;
     const levels = [...this.changed];
     if (levels.length === 0) return;
@@ -96,7 +97,7 @@ export class StockLedger {
     await upsertRows(db, 'stockLevels', rows, { key: ['storeId', 'variantId'], replace: LEVEL_COLUMNS });
     await insertRows(db, 'stockMovements', this.movements);
     announce('stock');
-    if (newlyLow.length === 0) return;
+    if (newlyLow.length === 0 || newlyLow.length > mostAlerts) return;
     await emit(
       'stock.low',
       newlyLow.map(({ id, stock }) => ({ variantId: id, stock })),

@@ -12,6 +12,8 @@ export type Mapping = Partial<Record<string, number>>;
 /** A field is undefined where the file has no column for it. */
 export type Cells<Field extends string> = Partial<Record<Field, string>>;
 
+/** Past every field's own limit, so a cell that is too long still says so, but costs little when many rows share it. */
+const CELL_LENGTH = 500;
 const SAMPLE_ROWS = 200;
 const SAMPLE_LENGTH = 60;
 
@@ -60,7 +62,10 @@ export function matchColumns<Field extends string>(header: string[], names: Colu
 export function rowsByField<Field extends string>({ header, rows }: Table, places: Places<Field>) {
   return rows.map(({ row, cells: written }) => {
     const cells: Cells<Field> = {};
-    for (const [field, columns] of places) cells[field] = columns.map((at) => written[at]).find(Boolean) ?? '';
+    for (const [field, columns] of places) {
+      const cell = columns.map((at) => written[at]).find(Boolean) ?? '';
+      cells[field] = field === 'description' ? cell : cell.slice(0, CELL_LENGTH);
+    }
     return { row, cells, surplus: filledIn(written.slice(header.length)) };
   });
 }

@@ -4,13 +4,13 @@ import { firstRemarks } from '../files/cells';
 import { describeColumns, rowsByField, type Mapping, type Places } from '../files/columns';
 import { inParts, type FileReading } from '../files/file-reading';
 import { readTable } from '../files/read-table';
-import { readDetails } from './details';
+import { readDetails, type TextConventions } from './details';
 import type { FileProduct, ProductChoices, ProductPart } from './file-product';
 import { hasOptions, OPTION_NUMBERS, type Field, type SourceRow } from './format';
 import { checkOptions, mendOptions, optionsIn } from './options';
 import { knowsProductColumn, recognise } from './recognise';
 import { checkSkus, mendSkus } from './skus';
-import { decimalMarkOf, readVariant } from './variants';
+import { decimalMarkOf, readVariant, type Conventions } from './variants';
 
 export interface ProductFile {
   bytes: Uint8Array;
@@ -44,6 +44,23 @@ function doubtTotal(last: SourceRow | undefined) {
     last?.errors.push('This looks like a row of totals, not a product.');
 }
 
+/** The products that one group of rows makes. Its skipped rows are listed apart, and tell about the first. */
+function productsOf(siblings: SourceRow[], conventions: Conventions & TextConventions): FileProduct[] {
+  const sourceOf = new Map(siblings.map((source) => [readVariant(source, conventions), source]));
+  const read = [...sourceOf].map(([row, source]) => ({ row, options: optionsIn(source) }));
+  const skipped = read.filter(({ row }) => row.isSkipped).map(({ row }) => row);
+  const groups = (conventions.repairs ? mendOptions : checkOptions)(read.filter(({ row }) => !row.isSkipped));
+  if (skipped.length > 0) groups.push({ optionNames: [], rows: skipped });
+  return groups.map(({ optionNames, rows }, at) => {
+    const telling = at === 0 && groups.length > 1 ? [...rows, ...skipped].sort((a, b) => a.row - b.row) : rows;
+    const details = readDetails(
+      telling.flatMap((row) => sourceOf.get(row) ?? []),
+      conventions,
+    );
+    return Object.assign(details, { optionNames, rows, joinsByName: at === 0 && !siblings[0]?.cells.handle });
+  });
+}
+
 /** Reads any format's products, and finds every error that the file shows by itself. */
 export async function readProducts(file: ProductFile): Promise<FileReading<ProductPart>> {
   const table = await readTable(file.bytes, knowsProductColumn);
@@ -61,15 +78,7 @@ export async function readProducts(file: ProductFile): Promise<FileReading<Produ
     // The HTML reader is slow to load, and many files have no use for it.
     toPlainText: repairs && places.has('description') ? (await import('./plain-text')).toPlainText : String,
   };
-  const products = [...groupBy(sources, productOf).values()].flatMap((siblings): FileProduct[] => {
-    const details = { ...readDetails(siblings, conventions), joinsByName: !siblings[0]?.cells.handle };
-    const read = siblings.map((source) => ({ row: readVariant(source, conventions), options: optionsIn(source) }));
-    const skipped = read.filter(({ row }) => row.isSkipped).map(({ row }) => row);
-    return [
-      ...(repairs ? mendOptions : checkOptions)(read.filter(({ row }) => !row.isSkipped)),
-      ...(skipped.length > 0 ? [{ optionNames: [], rows: skipped }] : []),
-    ].map((variants, at) => ({ ...details, ...variants, joinsByName: details.joinsByName && at === 0 }));
-  });
+  const products = [...groupBy(sources, productOf).values()].flatMap((siblings) => productsOf(siblings, conventions));
   (repairs ? mendSkus : checkSkus)(products);
 
   return {

@@ -23,7 +23,7 @@ export const loyverse: Format = {
     ...optionColumns('Option # name', 'Option # value'),
   },
   translate(rows) {
-    for (const siblings of siblingsBy(rows, 'handle')) fillDown(siblings, 'name', 'tracked');
+    for (const siblings of siblingsBy(rows, 'handle')) fillDown(siblings, 'name', 'category', 'tracked');
     for (const row of rows) {
       const { component, sku, price, byWeight } = row.cells;
       if (component && !sku && !price) skip(row, 'This row only lists a part of the item above it.');

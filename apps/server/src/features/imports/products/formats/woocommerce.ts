@@ -26,7 +26,9 @@ export const wooCommerce: Format = {
   },
   translate(rows) {
     const parents = new Map<string, SourceRow>();
-    for (const row of rows.filter(({ cells }) => !cells.parent)) {
+    for (const row of rows) {
+      row.cells.category = firstCategory(row.cells.category);
+      if (row.cells.parent) continue;
       parents.set(`id:${row.cells.id}`, row);
       if (row.cells.sku && !parents.has(row.cells.sku)) parents.set(row.cells.sku, row);
     }
@@ -38,9 +40,13 @@ export const wooCommerce: Format = {
     for (const row of rows) {
       const { cells } = row;
       const parent = parentOf(row);
-      cells.category = firstCategory(cells.category);
       if (parent) {
-        Object.assign(cells, { handle: String(parent.row), name: parent.cells.name, description: '', category: '' });
+        Object.assign(cells, {
+          handle: String(parent.row),
+          name: parent.cells.name,
+          description: '',
+          category: parent.cells.category,
+        });
         continue;
       }
       // Only a variation's attributes are options. Any other product's merely describe it.
