@@ -18,6 +18,8 @@ const env = {
     .filter((folder) => !folder.includes('node_modules'))
     .join(path.delimiter),
   NODE_ENV: undefined,
+  // Where better-sqlite3 must be compiled, optimising it takes most of the time.
+  ...(!isLong && { CFLAGS: '-O0', CXXFLAGS: '-O0' }),
 };
 const npm = async (cwd, ...args) => (await promisify(execFile)('npm', args, { cwd, env })).stdout.trim();
 
