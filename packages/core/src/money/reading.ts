@@ -26,6 +26,9 @@ function readWith(mark: DecimalMark, written: string, decimals: number): number 
  * a float. Where it could be read two ways, the known mark decides; without one that is an error.
  */
 export function readNumber(text: string, decimals: number, knownMark?: DecimalMark): Reading {
+  // Most figures in a file of thousands are this plain.
+  const [, units, fraction = ''] = /^(\d+)(?:\.(\d{1,2}))?$/.exec(text) ?? [];
+  if (units && fraction.length <= decimals) return { value: Number(units + fraction.padEnd(decimals, '0')) };
   const written = text
     .trim()
     .replace(/\s/g, ' ')

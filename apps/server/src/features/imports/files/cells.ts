@@ -29,7 +29,7 @@ export const shortened = (text: string, length = 60) => (text.length <= length ?
 /** Reports what the rule has against the value, and says whether it passed. */
 export function passes(rule: z.ZodType, value: unknown, problems: string[]): boolean {
   const { error } = rule.safeParse(value);
-  problems.push(...(error?.issues.map((issue) => issue.message) ?? []));
+  if (error) problems.push(...error.issues.map((issue) => issue.message));
   return !error;
 }
 

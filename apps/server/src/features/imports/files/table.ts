@@ -70,6 +70,8 @@ export function bestReading<Reading extends { rows: string[][] }>(readings: Read
     })
     .sort((a, b) => b.header.knownNames - a.header.knownNames || b.header.names.length - a.header.names.length);
   if (!best) throw notATable();
+  // Seen here already, a row of millions of cells is never read to its end.
+  if (best.rows.some((cells) => cells.length > LIMITS.fileColumns)) throw tooManyColumns();
   return best;
 }
 

@@ -20,7 +20,7 @@ export function checkSkus(products: FileProduct[]) {
   for (const { row } of inFileOrder(products)) {
     const { sku, errors } = row;
     if (hasLostDigits(sku)) errors.push(`${lostDigits(sku)} Format the column as text.`);
-    passes(productFields.originalSku, row.originalSku, errors);
+    if (row.originalSku) passes(productFields.originalSku, row.originalSku, errors);
     if (!passes(productFields.sku, sku, errors)) continue;
     const first = firstRowOf.get(skuKey(sku));
     if (first) errors.push(`Duplicate SKU: ${sku} is already on row ${first}.`);

@@ -87,6 +87,7 @@ export function readVariant(source: SourceRow, { currency, repairs, decimalMark 
 
   function readBarcode() {
     const written = code('barcode', 'barcode');
+    if (written === '') return '';
     const barcode = repairs && AS_A_NUMBER.test(written) ? written.replace(/[.,]0{1,2}$|\D/g, '') : written;
     if (barcode !== written) notes.push(`The barcode ${written} was written as a number, and becomes ${barcode}.`);
     if (!hasLostDigits(barcode)) return passes(productFields.barcode, barcode, lesser) || !repairs ? barcode : '';
