@@ -112,7 +112,11 @@ export const useWaitingFor = (id: string) =>
 const afterQueued = <Variant extends { id: string; stock: number }>(
   entries: readonly QueueEntry[],
   variant: Variant,
-): Variant => (entries.length === 0 ? variant : { ...variant, stock: stockAfter(entries, variant) });
+): Variant => {
+  const stock = stockAfter(entries, variant);
+  // The same object where nothing changed, so that its tile is not drawn again.
+  return stock === variant.stock ? variant : { ...variant, stock };
+};
 
 /** Takes what is still queued off a variant that came from the server. */
 export function useQueuedStock() {
@@ -151,8 +155,8 @@ export function useQueuedCommand<Name extends QueueableName>(name: Name) {
       running.current = undefined;
       setRunning(false);
       if (!useIsOnline.getState()) return;
-      void queryClient.invalidateQueries();
-      void sync();
+      // After the outcome is drawn, which is what the person is waiting for.
+      setTimeout(() => void Promise.all([queryClient.invalidateQueries(), sync()]));
     });
     return running.current;
   }

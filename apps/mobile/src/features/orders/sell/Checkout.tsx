@@ -1,21 +1,20 @@
 import { Unreachable } from '@retail-merchant/client';
 import { sumOf } from '@retail-merchant/core/collections';
-import { decimalsOf } from '@retail-merchant/core/money';
-import { likelyCashAmounts, type Cart } from '@retail-merchant/core/orders';
+import type { Cart } from '@retail-merchant/core/orders';
 import { countOf } from '@retail-merchant/core/text';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { useEffect, useState } from 'react';
-import { isRefusal, useFormat, useStore } from '@/data';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { isRefusal, useFormat } from '@/data';
 import { buzz } from '@/device/buzz';
-import { Button, Chip, Figure, Halves, Notice, Row } from '@/ui';
+import { Button, Figure, Halves, Notice } from '@/ui';
 import { Adjustments } from '../Adjustments';
 import type { Paying } from '../sale-request';
 import { useSale } from '../useSale';
 import { TILL_TENDERS } from '../words';
 import { currentSale, refreshOffer, removeSold, useCart, useExtras } from './cart';
 import { LastSale, type Made } from './LastSale';
-import { SplitSheet } from './SplitSheet';
+import { OtherWaysToPay } from './OtherWaysToPay';
 
 const UNSURE =
   'A code, points or an exchange needs a connection, and this sale may not be in. Try again: it will not be made twice.';
@@ -24,11 +23,9 @@ type Outcome = { made: Made; failure?: undefined } | { made?: undefined; failure
 
 export function Checkout({ onSold }: { onSold(): void }) {
   const { money } = useFormat();
-  const decimals = decimalsOf(useStore().currency);
   const [cart, extras] = [useCart(), useExtras()];
   const { sell, paying, price, abandon } = useSale();
   useEffect(() => useCart.subscribe((lines) => lines.length === 0 && abandon()), [abandon]);
-  const [isSplitting, setSplitting] = useState(false);
   /** What became of the last try. It stands until the cart changes. */
   const [last, setLast] = useState<Outcome & { cart: Cart }>();
   const report = (outcome: Outcome) => setLast({ ...outcome, cart: useCart.getState() });
@@ -50,6 +47,12 @@ export function Checkout({ onSold }: { onSold(): void }) {
     }
   }
 
+  // A sale redraws this several times on its way, which need not reach the rows that are given these.
+  const latestPay = useRef(pay);
+  useEffect(() => void (latestPay.current = pay));
+  const payAnotherWay = useCallback((how: Paying) => void latestPay.current(how), []);
+  const forgetLast = useCallback(() => setLast(undefined), []);
+
   const priced = price({ cart, ...extras });
   const { dueCents } = priced;
   const { exchange } = extras;
@@ -61,7 +64,7 @@ export function Checkout({ onSold }: { onSold(): void }) {
   );
   return (
     <>
-      {made && !exchange && <LastSale {...made} onVoided={() => setLast(undefined)} />}
+      {made && !exchange && <LastSale {...made} onVoided={forgetLast} />}
       <Notice>{failure}</Notice>
       <Notice tone="warning">{!isEmpty && !failure && priced.codeProblem}</Notice>
       <Adjustments of={priced} />
@@ -73,19 +76,7 @@ export function Checkout({ onSold }: { onSold(): void }) {
           value={money(Math.abs(dueCents))}
         />
       )}
-      {dueCents > 0 && (
-        <Row gap={2} wrap role="group" aria-label="Cash given">
-          {likelyCashAmounts(dueCents, decimals).map((cashGivenCents) => (
-            <Chip
-              grow
-              key={cashGivenCents}
-              label={money(cashGivenCents)}
-              onPress={() => void pay({ tender: 'cash', cashGivenCents })}
-            />
-          ))}
-          <Chip grow label="Other, split" onPress={() => setSplitting(true)} />
-        </Row>
-      )}
+      {dueCents > 0 && <OtherWaysToPay dueCents={dueCents} onPay={payAnotherWay} />}
       {exchange && dueCents <= 0 ? (
         <Button
           label={isEmpty ? 'Add the new items' : 'Exchange'}
@@ -106,14 +97,6 @@ export function Checkout({ onSold }: { onSold(): void }) {
             />
           ))}
         </Halves>
-      )}
-      {dueCents > 0 && (
-        <SplitSheet
-          isOpen={isSplitting}
-          dueCents={dueCents}
-          onPay={(how) => void pay(how)}
-          onClose={() => setSplitting(false)}
-        />
       )}
     </>
   );

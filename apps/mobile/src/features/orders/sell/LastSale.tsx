@@ -2,7 +2,7 @@ import { receiptOfSale, type Receipted } from '@retail-merchant/core/receipts';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useFormat } from '@/data';
 import { Column, Figure, IconButton, Notice, Row } from '@/ui';
 import { ReceiptSheet } from '../../receipts';
@@ -16,7 +16,7 @@ export interface Made {
   exchangedFrom?: string | undefined;
 }
 
-export function LastSale({ order, exchangedFrom, onVoided }: Made & { onVoided(): void }) {
+export const LastSale = memo(function LastSale({ order, exchangedFrom, onVoided }: Made & { onVoided(): void }) {
   const { money } = useFormat();
   const [isShowingReceipt, setShowingReceipt] = useState(false);
   const voidOrder = useVoid(order);
@@ -40,4 +40,4 @@ export function LastSale({ order, exchangedFrom, onVoided }: Made & { onVoided()
       {isShowingReceipt && <ReceiptSheet receipt={receiptOfSale(order)} onClose={() => setShowingReceipt(false)} />}
     </>
   );
-}
+});

@@ -3,7 +3,7 @@ import { quantityIn } from '@retail-merchant/core/orders';
 import { variantName, type ListedVariant } from '@retail-merchant/core/stock';
 import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useCan, useDeviceCatalog, useFormat, useList } from '@/data';
 import { Button, Column, Empty, Footer, Grid, Row, Screen, Tabs, Text, Tile, useIsWide, WithSidePane } from '@/ui';
 import { NoMatch, ProductPicture, StockNote, useVariantFinder } from '../../catalog';
@@ -92,7 +92,7 @@ function ViewTabs(props: { value: PhoneView; onChange(view: PhoneView): void }) 
   return <Tabs label="Sale" choices={choices} {...props} />;
 }
 
-function ItemTile({ variant }: { variant: ListedVariant }) {
+const ItemTile = memo(function ItemTile({ variant }: { variant: ListedVariant }) {
   const price = useFormat().money(variant.priceCents);
   const inCart = useCart((cart) => quantityIn(cart, variant.id));
   return (
@@ -122,7 +122,7 @@ function ItemTile({ variant }: { variant: ListedVariant }) {
       </Row>
     </Tile>
   );
-}
+});
 
 function NothingToSell() {
   return (

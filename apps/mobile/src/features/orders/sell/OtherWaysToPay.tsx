@@ -1,35 +1,53 @@
 import { amount } from '@retail-merchant/core';
-import { TENDERS, type Tender } from '@retail-merchant/core/orders';
-import { useState } from 'react';
+import { decimalsOf } from '@retail-merchant/core/money';
+import { likelyCashAmounts, TENDERS, type Tender } from '@retail-merchant/core/orders';
+import { memo, useState } from 'react';
 import { optionalAmount, useFormat, useStore } from '@/data';
-import { Button, Figure, Notice, Sheet, TextField } from '@/ui';
+import { Button, Chip, Figure, Notice, Row, Sheet, TextField } from '@/ui';
 import type { Paying } from '../sale-request';
 
 const LABELS: Record<Tender, string> = { cash: 'Cash given', card: 'Card', other: 'Other' };
 const NOTHING_TYPED: Record<Tender, string> = { cash: '', card: '', other: '' };
 
-interface SplitSheetProps {
-  /** Closed, it keeps what was typed, in case the sale is refused. */
-  isOpen: boolean;
+interface PayProps {
   dueCents: number;
   onPay(paying: Paying): void;
+}
+
+/** The sums that a customer is likely to hand over, each a sale in one tap, and a sheet for everything else. */
+export const OtherWaysToPay = memo(function OtherWaysToPay({ dueCents, onPay }: PayProps) {
+  const { money } = useFormat();
+  const likely = likelyCashAmounts(dueCents, decimalsOf(useStore().currency));
+  const [isSplitting, setSplitting] = useState(false);
+  // Kept here, so that it is still there if the sale is refused.
+  const [typed, setTyped] = useState(NOTHING_TYPED);
+  return (
+    <Row gap={2} wrap role="group" aria-label="Cash given">
+      {likely.map((cashGivenCents, at) => (
+        <Chip grow key={at} label={money(cashGivenCents)} onPress={() => onPay({ tender: 'cash', cashGivenCents })} />
+      ))}
+      <Chip grow label="Other, split" onPress={() => setSplitting(true)} />
+      {isSplitting && (
+        <SplitSheet
+          dueCents={dueCents}
+          onPay={onPay}
+          typed={typed}
+          onType={(tender, text) => setTyped({ ...typed, [tender]: text })}
+          onClose={() => setSplitting(false)}
+        />
+      )}
+    </Row>
+  );
+});
+
+interface SplitSheetProps extends PayProps {
+  typed: Record<Tender, string>;
+  onType(tender: Tender, text: string): void;
   onClose(): void;
 }
 
 /** An amount for each tender. Only cash can pass what is due, and the rest of it is change. */
-export function SplitSheet({ isOpen, ...props }: SplitSheetProps) {
-  const [typed, setTyped] = useState(NOTHING_TYPED);
-  return (
-    isOpen && <Amounts {...props} typed={typed} onType={(tender, text) => setTyped({ ...typed, [tender]: text })} />
-  );
-}
-
-interface AmountsProps extends Omit<SplitSheetProps, 'isOpen'> {
-  typed: Record<Tender, string>;
-  onType(tender: Tender, text: string): void;
-}
-
-function Amounts({ dueCents, typed, onType, onPay, onClose }: AmountsProps) {
+function SplitSheet({ dueCents, typed, onType, onPay, onClose }: SplitSheetProps) {
   const { money, amountText } = useFormat();
   const schema = optionalAmount(useStore().currency, amount('The amount'));
   const errorOf = (tender: Tender) => schema.safeParse(typed[tender]).error?.issues[0]?.message;
