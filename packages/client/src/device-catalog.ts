@@ -2,7 +2,7 @@ import type { Output } from '@retail-merchant/core';
 import { barcodeKey, skuKey } from '@retail-merchant/core/catalog';
 import type { ListedVariant } from '@retail-merchant/core/stock';
 import { foldLoosely, searchWords } from '@retail-merchant/core/text';
-import { readAll, takingTurns, type DeviceStorage } from './storage';
+import { keysUnder, takingTurns, type DeviceStorage } from './storage';
 
 type Changes = Output<'catalog.changes'>;
 
@@ -34,7 +34,7 @@ export class DeviceCatalog {
   /** True once it has caught up with the server at least once. */
   isComplete = false;
   private readonly entries = new Map<string, Entry>();
-  private readonly byCode = new Map<string, Set<Entry>>();
+  private readonly byCode = new Map<string, Entry[]>();
   private readonly inTurn = takingTurns();
   private readonly prefix: string;
   private cursor: string | null = null;
@@ -49,15 +49,21 @@ export class DeviceCatalog {
     this.prefix = `catalog/${storeId}/`;
   }
 
+  /** A piece at a time, so that the app answers touches meanwhile. */
   load() {
     return this.inTurn(async () => {
-      const saved = await readAll<Changes & { isWhole: boolean }>(this.storage, this.prefix);
-      for (const [, changes] of saved) {
+      let isComplete = false;
+      this.savedKeys = await keysUnder(this.storage, this.prefix);
+      for (const key of this.savedKeys) {
+        const text = await this.storage.getItem(key);
+        if (!text) continue;
+        const changes = JSON.parse(text) as Changes & { isWhole: boolean };
         // Older keys may have outlived a crash or another tab, and must not bring back what was deleted since.
         if (changes.isWhole) for (const id of this.entries.keys()) this.remove(id);
         this.apply(changes);
+        isComplete ||= !changes.hasMore;
       }
-      this.savedKeys = saved.map(([key]) => key);
+      this.isComplete = isComplete;
     });
   }
 
@@ -67,8 +73,9 @@ export class DeviceCatalog {
       for (let hasMore = true; hasMore;) {
         const changes = await this.fetchChanges(this.cursor);
         this.apply(changes);
-        if (changes.variants.length > 0) await this.save(changes);
         ({ hasMore } = changes);
+        this.isComplete ||= !hasMore;
+        if (changes.variants.length > 0) await this.save(changes);
       }
     });
   }
@@ -94,29 +101,33 @@ export class DeviceCatalog {
   }
 
   lookUp(code: string): ListedVariant[] {
-    const found = [skuKey(code), barcodeKey(code)].flatMap((key) => [...(this.byCode.get(key) ?? [])]);
+    const found = [skuKey(code), barcodeKey(code)].flatMap((key) => this.byCode.get(key) ?? []);
     return [...new Set(found)].map(({ variant }) => variant);
   }
 
-  private apply({ variants, cursor, hasMore }: Changes) {
+  private apply({ variants, cursor }: Changes) {
     for (const variant of variants) {
       this.remove(variant.id);
       if (!variant.archived) this.add(entryOf(variant));
     }
     this.cursor = cursor;
-    this.isComplete ||= !hasMore;
   }
 
   private add(entry: Entry) {
     this.entries.set(entry.variant.id, entry);
-    for (const code of entry.codes) this.byCode.set(code, (this.byCode.get(code) ?? new Set<Entry>()).add(entry));
+    for (const code of entry.codes) {
+      const sharing = this.byCode.get(code);
+      if (sharing) sharing.push(entry);
+      else this.byCode.set(code, [entry]);
+    }
   }
 
   private remove(id: string) {
     const entry = this.entries.get(id);
     if (!entry) return;
     this.entries.delete(id);
-    for (const code of entry.codes) this.byCode.get(code)?.delete(entry);
+    for (const code of entry.codes)
+      this.byCode.set(code, this.byCode.get(code)?.filter((other) => other !== entry) ?? []);
   }
 
   /** If the device is full, the till goes on from memory. Nothing more is saved then, so the log has no gap. */

@@ -6,9 +6,12 @@ export interface DeviceStorage {
   getAllKeys(): Promise<string[]>;
 }
 
+export const keysUnder = async (storage: DeviceStorage, prefix: string) =>
+  (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort();
+
 /** The values under a prefix, in the order of their keys. */
 export async function readAll<Value>(storage: DeviceStorage, prefix: string): Promise<[key: string, value: Value][]> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort();
+  const keys = await keysUnder(storage, prefix);
   const texts = await Promise.all(keys.map((key) => storage.getItem(key)));
   return keys.flatMap((key, at) => (texts[at] ? [[key, JSON.parse(texts[at]) as Value] as [string, Value]] : []));
 }

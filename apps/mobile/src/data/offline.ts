@@ -13,6 +13,7 @@ import { useSession } from './session';
 
 /** How long a person is kept waiting for the server before a command is left to the queue. */
 const PATIENCE_MS = 3000;
+const FRAME_MS = 16;
 const RESEND_MS = 5000;
 const CATALOG_KEEPERS = ['orders', 'stock'] as const;
 
@@ -109,14 +110,14 @@ export function useUnsent(): QueueEntry[] {
 export const useWaitingFor = (id: string) =>
   useUnsent().filter(({ state, input }) => state === 'waiting' && 'id' in input && input.id === id);
 
-const afterQueued = <Variant extends { id: string; stock: number }>(
+/** The same object where nothing is queued for it, so that what shows it is not drawn again. */
+function afterQueued<Variant extends { id: string; stock: number }>(
   entries: readonly QueueEntry[],
   variant: Variant,
-): Variant => {
+): Variant {
   const stock = stockAfter(entries, variant);
-  // The same object where nothing changed, so that its tile is not drawn again.
   return stock === variant.stock ? variant : { ...variant, stock };
-};
+}
 
 /** Takes what is still queued off a variant that came from the server. */
 export function useQueuedStock() {
@@ -155,8 +156,8 @@ export function useQueuedCommand<Name extends QueueableName>(name: Name) {
       running.current = undefined;
       setRunning(false);
       if (!useIsOnline.getState()) return;
-      // After the outcome is drawn, which is what the person is waiting for.
-      setTimeout(() => void Promise.all([queryClient.invalidateQueries(), sync()]));
+      // A frame later, so that the person sees the outcome before the app goes to catch up.
+      setTimeout(() => void Promise.all([queryClient.invalidateQueries(), sync()]), FRAME_MS);
     });
     return running.current;
   }

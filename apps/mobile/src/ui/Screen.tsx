@@ -1,13 +1,13 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowTitle } from '@/device/window-title';
 import { IconButton } from './Button';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { makeStyles, OnBand, SIZE, space, useIsWide } from './theme';
+import { IsDark, makeStyles, OnBand, SIZE, space, useIsWide } from './theme';
 
 /** What the app adds to screens without their asking: a banner on all of them, and actions on the main ones. */
 export const ScreenExtras = createContext<{ banner?: ReactNode; mainActions?: ReactNode }>({});
@@ -83,6 +83,14 @@ export function Screen({ title, subtitle, back, actions, band, footer, full, chi
 
 /** The ground under everything, so that nothing white shows between screens in the dark. */
 export function Backdrop({ children }: { children: ReactNode }) {
+  return (
+    <IsDark value={useColorScheme() === 'dark'}>
+      <Ground>{children}</Ground>
+    </IsDark>
+  );
+}
+
+function Ground({ children }: { children: ReactNode }) {
   return <View style={useStyles().screen}>{children}</View>;
 }
 
@@ -91,8 +99,12 @@ export function Cover({ children }: { children: ReactNode }) {
   return <View style={[useStyles().screen, StyleSheet.absoluteFill]}>{children}</View>;
 }
 
+// On the web a stack would hide a screen with `display: none`. Every row of its list would then measure nothing, and the
+// list would draw them all and fetch more. So screens are laid over each other, and `asLayer` hides them.
+const STACKED = Platform.select({ web: { presentation: 'transparentModal' } as const });
+
 /** Screens draw their own band, so a stack draws none. */
-export const useStackOptions = () => ({ headerShown: false, contentStyle: useStyles().screen });
+export const useStackOptions = () => ({ headerShown: false, contentStyle: useStyles().screen, ...STACKED });
 
 /** A screen's scrolling content: sections, with the standard margins between them. */
 export function Page({ children }: { children: ReactNode }) {

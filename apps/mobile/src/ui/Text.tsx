@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { TYPE, useColors, type Ink } from './theme';
+import { INKS, makeStyles, TYPE, type Ink } from './theme';
 
 interface TextProps extends Omit<NativeTextProps, 'style'> {
   type?: keyof typeof TYPE;
@@ -10,9 +10,16 @@ interface TextProps extends Omit<NativeTextProps, 'style'> {
 }
 
 export function Text({ type = 'body', ink = 'text', align, figure, ...props }: TextProps) {
-  const color = useColors()[ink];
-  const style = [styles[type], figure ? styles.figure : styles.words, { color, textAlign: align }];
+  const style = [styles[type], figure ? styles.figure : styles.words, useInks()[ink], align && styles[align]];
   return <NativeText maxFontSizeMultiplier={2} style={style} {...props} />;
 }
 
-const styles = StyleSheet.create({ ...TYPE, figure: { fontVariant: ['tabular-nums'] }, words: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  figure: { fontVariant: ['tabular-nums'] },
+  words: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useInks = makeStyles((colors) => Object.fromEntries(INKS.map((ink) => [ink, { color: colors[ink] }])));

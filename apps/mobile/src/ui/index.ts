@@ -1,3 +1,4 @@
+export * from './Beneath';
 export * from './Button';
 export * from './charts';
 export * from './Choices';
@@ -11,6 +12,7 @@ export * from './FormSheet';
 export * from './Grid';
 export * from './Headline';
 export * from './Icon';
+export * from './Layer';
 export * from './layout';
 export * from './List';
 export * from './ListDetail';

@@ -1,5 +1,6 @@
+import { memoize } from '@retail-merchant/core/collections';
 import { Children, type ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { Text } from './Text';
 import { makeStyles, RADIUS, space } from './theme';
 
@@ -13,6 +14,9 @@ interface FlexProps extends Omit<ViewProps, 'style'> {
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
 }
+
+/** There are few different ones, and the web would otherwise work each out again for every element. */
+const compiled = memoize((style: string) => StyleSheet.create({ flex: JSON.parse(style) as FlexStyle }).flex);
 
 function Flex({
   gap = 0,
@@ -33,7 +37,7 @@ function Flex({
     ...(grow && { flex: 1, minWidth: 0 }),
     ...(wrap && { flexWrap: 'wrap' }),
   };
-  return <View style={style} {...props} />;
+  return <View style={compiled(JSON.stringify(style))} {...props} />;
 }
 
 export const Column = (props: FlexProps) => <Flex direction="column" {...props} />;

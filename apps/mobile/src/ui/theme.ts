@@ -1,6 +1,6 @@
 import { memoize } from '@retail-merchant/core/collections';
 import { createContext, use } from 'react';
-import { Platform, StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { Appearance, Platform, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 const light = {
   band: '#0F2C36',
@@ -66,13 +66,17 @@ const PALETTES = { light, dark, lightBand: onBand(light), darkBand: onBand(dark)
 /** True inside the dark band, where every component takes colours that read on it. */
 export const OnBand = createContext(false);
 
+/** Asked of the device once, at the root: every text on screen reads it. */
+export const IsDark = createContext(Appearance.getColorScheme() === 'dark');
+
 export function useColors(): Colors {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = use(IsDark) ? 'dark' : 'light';
   return PALETTES[use(OnBand) ? (`${scheme}Band` as const) : scheme];
 }
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
-export type Ink = 'text' | 'muted' | 'onAccent' | Exclude<Tone, 'neutral'>;
+export const INKS = ['text', 'muted', 'onAccent', 'accent', 'success', 'warning', 'danger'] as const;
+export type Ink = (typeof INKS)[number];
 
 export const inkOf = (tone: Tone): Ink => (tone === 'neutral' ? 'muted' : tone);
 export const fillOf = (colors: Colors, tone: Tone) => (tone === 'neutral' ? colors.sunken : colors[`${tone}Fill`]);

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { useDeviceCatalog, useIsOnline } from '@/data';
 import { buzz } from '@/device/buzz';
 import { KeyboardScanner } from '@/device/KeyboardScanner';
@@ -20,11 +20,13 @@ async function whichOf(matches: ListedVariant[]) {
 const RESULTS_PER_PAGE = 60;
 
 interface FinderOptions {
+  /** False where the screen shows something else until there is a search, which saves sorting the catalog. */
+  listsAll?: boolean;
   onScanned(variant: ListedVariant): void;
 }
 
 /** Finds a variant by search, by camera or by a keyboard-type scanner. The screen places `bar` and `camera`. */
-export function useVariantFinder({ onScanned }: FinderOptions) {
+export function useVariantFinder({ listsAll = true, onScanned }: FinderOptions) {
   const [search, setSearch] = useState('');
   const [isScanning, setScanning] = useState(false);
   const isFocused = useIsFocused();
@@ -32,14 +34,14 @@ export function useVariantFinder({ onScanned }: FinderOptions) {
   const catalog = useDeviceCatalog();
   const [limit, setLimit] = useState(RESULTS_PER_PAGE);
   const found = useMemo(
-    () => (catalog.isComplete ? catalog.search(search, limit) : undefined),
-    [catalog, search, limit],
+    () => (catalog.isComplete && (isSearching || listsAll) ? catalog.search(search, limit) : undefined),
+    [catalog, search, isSearching, listsAll, limit],
   );
 
   async function take(code: string, onUnknown: () => void) {
     try {
       // A product that was added a moment ago may not have arrived yet.
-      if (catalog.lookUp(code).length === 0 && useIsOnline.getState()) await catalog.sync();
+      if (!catalog.isComplete || (catalog.lookUp(code).length === 0 && useIsOnline.getState())) await catalog.sync();
       const matches = catalog.lookUp(code);
       if (matches.length === 0) return onUnknown();
       const variant = await whichOf(matches);
@@ -61,6 +63,8 @@ export function useVariantFinder({ onScanned }: FinderOptions) {
   // Enter after typing takes an exact SKU, and otherwise leaves the results standing.
   const field = useScannerAwareField({
     onTyped: setSearch,
+    // As a transition, so that drawing results never holds up a scanner's next key.
+    onPause: (text) => startTransition(() => setSearch(text)),
     onScan: scan,
     onEnter: (text) => void take(text, () => undefined),
   });

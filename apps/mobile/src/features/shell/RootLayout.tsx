@@ -5,7 +5,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useState } from 'react';
 import { CurrentMembership, persistOptions, queryClient, refresh, useMemberships, useSession } from '@/data';
 import { makeInstallable } from '@/device/installable';
-import { Backdrop, Cover, DialogHost, Loading, toast, ToastHost, useStackOptions, useTypeface } from '@/ui';
+import { asLayer, Backdrop, Cover, DialogHost, Loading, toast, ToastHost, useStackOptions, useTypeface } from '@/ui';
 import { UnreachableScreen } from '../accounts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -55,7 +55,7 @@ function Entrance() {
   if (!hasStarted) return waiting;
   return (
     <CurrentMembership value={current}>
-      <Stack screenOptions={screenOptions}>
+      <Stack screenOptions={screenOptions} screenLayout={asLayer}>
         <Stack.Protected guard={!!current}>
           <Stack.Screen name="(store)" />
         </Stack.Protected>

@@ -10,7 +10,7 @@ import {
   useMembership,
   useOpenDevice,
 } from '@/data';
-import { Column, Row, ScreenExtras, SideBar, useIsWide, useStackOptions } from '@/ui';
+import { asLayer, Column, Row, ScreenExtras, SideBar, useIsWide, useStackOptions } from '@/ui';
 import { ChatButton } from '../chat';
 import { AlertsButton, LiveAlerts } from '../notifications';
 import { ConnectionBanner } from '../offline';
@@ -45,7 +45,7 @@ function OpenStore() {
         <Row grow align="stretch">
           {useIsWide() && <StoreSideBar />}
           <Column grow role="main">
-            <Stack screenOptions={useStackOptions()} />
+            <Stack screenOptions={useStackOptions()} screenLayout={asLayer} />
           </Column>
         </Row>
       </ScreenExtras>

@@ -1,9 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { TabBar, useIsWide } from '@/ui';
+import { asLayer, TabBar, useIsWide } from '@/ui';
 import { useDestinations } from './destinations';
 
 export function TabsLayout() {
-  return <Tabs screenOptions={{ headerShown: false }} backBehavior="history" tabBar={() => <PhoneTabBar />} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={asLayer}
+      backBehavior="history"
+      tabBar={() => <PhoneTabBar />}
+    />
+  );
 }
 
 function PhoneTabBar() {

@@ -5,7 +5,22 @@ import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { memo, useEffect, useState } from 'react';
 import { useCan, useDeviceCatalog, useFormat, useList } from '@/data';
-import { Button, Column, Empty, Footer, Grid, Row, Screen, Tabs, Text, Tile, useIsWide, WithSidePane } from '@/ui';
+import {
+  Beneath,
+  Button,
+  Column,
+  Cover,
+  Empty,
+  Footer,
+  Grid,
+  Row,
+  Screen,
+  Tabs,
+  Text,
+  Tile,
+  useIsWide,
+  WithSidePane,
+} from '@/ui';
 import { NoMatch, ProductPicture, StockNote, useVariantFinder } from '../../catalog';
 import { addToCart, followPrices, useCart } from './cart';
 import { CartLines } from './CartLines';
@@ -21,6 +36,7 @@ export function SellScreen() {
   const bestSellers = useList('variants.bestSellers', {});
   useEffect(() => followPrices(catalog.get), [catalog]);
   const finder = useVariantFinder({
+    listsAll: !bestSellers.data?.length,
     onScanned(variant) {
       addToCart(variant);
       setView('cart');
@@ -33,7 +49,7 @@ export function SellScreen() {
   const items = (
     <Grid
       key={String(finder.isSearching)}
-      from={finder.isSearching || !ranked?.length ? finder.results : { ...bestSellers, data: ranked }}
+      from={finder.isSearching || !bestSellers.data?.length ? finder.results : { ...bestSellers, data: ranked }}
       keyOf={(variant) => variant.id}
       tile={(variant) => <ItemTile variant={variant} />}
       empty={finder.isSearching ? <NoMatch /> : <NothingToSell />}
@@ -77,7 +93,10 @@ export function SellScreen() {
     <Screen full title="Sell" band={band} footer={!isWide && checkout}>
       <WithSidePane pane={sidePane}>
         {finder.camera}
-        {shown === 'items' ? items : cart}
+        <Column grow>
+          <Beneath isCovered={shown === 'cart'}>{items}</Beneath>
+          {shown === 'cart' && <Cover>{cart}</Cover>}
+        </Column>
       </WithSidePane>
     </Screen>
   );
