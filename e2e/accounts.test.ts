@@ -22,9 +22,9 @@ test('acceptance check 1: a new account creates a store, and Home shows zeros an
   await button(page, 'Create store').click();
 
   await expect(page.getByRole('heading', { name: 'Harbour Goods' })).toBeVisible();
-  await expect(button(page, 'Sales today: £0.00')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sales today £0.00' })).toBeVisible();
   for (const tile of ['Pending', 'Completed', 'Canceled', 'Low stock', 'Open returns', 'Unread chats']) {
-    await expect(button(page, `${tile}: 0`)).toBeVisible();
+    await expect(button(page, `0 ${tile}`)).toBeVisible();
   }
   await expect(button(page, 'Add your first product')).toBeVisible();
 });
@@ -49,7 +49,7 @@ test('signing in keeps what was typed after a wrong password, lasts a reload, an
 
 test('a session that is ended elsewhere leads back to sign-in without a tap', async ({ page, shop }) => {
   await openAs(page, shop);
-  await expect(button(page, 'Pending: 0')).toBeVisible();
+  await expect(button(page, '0 Pending')).toBeVisible();
   await shop.call('auth.signOut', {});
   await expect(button(page, 'Sign in')).toBeVisible();
 });

@@ -117,7 +117,7 @@ test('a shopper’s return is approved from Home, printed, received damaged, and
 }) => {
   const { lines, qrToken } = await shoppersReturn(shop);
   await openAs(page, shop);
-  await button(page, 'Open returns: 1').click();
+  await button(page, '1 Open returns').click();
   await row(page, '#1 · Ana').click();
   await button(page, 'Approve').click();
   await button(page, 'Print').click();
@@ -136,7 +136,7 @@ test('a walk-in is refunded in four taps from Home', async ({ page, shop }) => {
   await shop.sell([[await shop.addItem('MUG'), 1]]);
   await openAs(page, shop);
   for (const target of [
-    button(page, 'Completed: 1'),
+    button(page, '1 Completed'),
     row(page, '#1 · Walk-in'),
     button(page, 'Return items'),
     button(page, 'Refund $10.00'),

@@ -32,7 +32,7 @@ test('acceptance check 2: Size S/M and Color Red/Blue make exactly 4 variants wi
   await field(page, 'Stock of M / Blue').fill('7');
   await button(page, 'Save').click();
 
-  await expect(button(page, 'Low stock: 3')).toBeVisible();
+  await expect(button(page, '3 Low stock')).toBeVisible();
   expect((await shop.call('products.list', {})).items[0].variants).toMatchObject([
     { sku: 'TEE-S-RED', optionValues: ['S', 'Red'], priceCents: 1999 },
     { sku: 'TEE-S-BLUE' },
@@ -117,7 +117,7 @@ test('the list is searched and filtered, and a swipe deletes after asking', asyn
   await Promise.all([add('Mug', 'Kitchen', 20), add('Bowl', 'Kitchen', 1), add('Cap', 'Clothes', 20)]);
   const rows = page.getByRole('button', { name: /\$1\.00/ });
   await openAs(page, shop);
-  await button(page, 'Low stock: 1').click();
+  await button(page, '1 Low stock').click();
   await expect(rows).toHaveText([/Bowl/]);
   await page.getByRole('checkbox', { name: 'Low stock' }).click();
   await page.getByRole('checkbox', { name: 'Category' }).click();

@@ -16,7 +16,7 @@ test('acceptance check 12: an inbound message raises the inbox badge within 2 se
   await writeIn(shop, 'Are you open?', { name: 'Bo', phone: '+13125550143' });
   await expect(button(page, 'Chats, 2 new')).toBeVisible({ timeout: 2000 });
 
-  await button(page, 'Unread chats: 2').click();
+  await button(page, '2 Unread chats').click();
   await expect(row(page, 'Ana')).toHaveText(/1$/);
   await writeIn(shop, 'Anyone there?');
   await expect(row(page.getByRole('main'), 'Ana')).toHaveText(/Anyone there\?.*2$/, { timeout: 2000 });
@@ -112,7 +112,7 @@ test('a hidden tab raises the browser’s own notification, whose click opens th
     window.Notification.permission = 'granted';
   });
   await openAs(page, shop);
-  await expect(button(page, 'Pending: 0')).toBeVisible();
+  await expect(button(page, '0 Pending')).toBeVisible();
   await page.evaluate(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
   await shop.shopperOrders([[mug, 1]]);
   await expect.poll(() => page.evaluate(() => window.raised?.title)).toBe('New order #1');

@@ -15,7 +15,7 @@ async function fillIn(page, values, action) {
 }
 
 async function ringUp(page, ...names) {
-  for (const name of names) await startingWith(page, `${name}, `).click();
+  for (const name of names) await startingWith(page, `${name} \\$`).click();
 }
 
 /** The amount stands in one row with its label. */

@@ -1,7 +1,7 @@
 import { PASSWORD, runningPromotion } from '../apps/server/src/testing/shop';
 import { button, expect, field, openAs, shown, tab, test } from './support';
 
-const tile = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, `) });
+const tile = (page, name) => page.getByRole('button', { name: new RegExp(`^${name} \\$`) });
 const salesOf = async (shop) => (await shop.call('orders.byStatus', { status: 'completed' })).items;
 const storedKeys = (page) =>
   page.evaluate(async () => {
@@ -116,7 +116,7 @@ test('two tabs each keep their sale, and signing out says so and keeps both', as
   await field(page, 'Password').fill(PASSWORD);
   await context.unrouteAll();
   await button(page, 'Sign in').click();
-  await expect(button(page, 'Sales today: $20.00')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sales today $20.00' })).toBeVisible();
 });
 
 test('a full device refuses the sale loudly, and keeps the cart', async ({ page, shop }) => {

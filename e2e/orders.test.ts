@@ -9,10 +9,10 @@ test('acceptance check 5: canceling a pending order of 3 raises stock by 3 and m
 }) => {
   const mug = await shop.addItem('MUG', { stock: 20 });
   await openAs(page, shop);
-  await expect(button(page, 'Pending: 0')).toBeVisible();
+  await expect(button(page, '0 Pending')).toBeVisible();
   await shop.shopperOrders([[mug, 3]], { paymentRef: 'pay_1' });
   await expect(shown(page, 'New order #1')).toBeVisible();
-  await button(page, 'Pending: 1').click();
+  await button(page, '1 Pending').click();
   expect(await shop.stockOf(mug)).toBe(17);
 
   await orderRow(page).click();
@@ -78,12 +78,12 @@ test('a channel key that is made in the app places an order, which polling shows
   const channel = callerFor({ serverUrl: shop.serverUrl, token: await field(page, 'Channel key').inputValue() });
   const storeId = await field(page, 'Store id').inputValue();
   await page.goto('/');
-  await expect(button(page, 'Pending: 0')).toBeVisible();
+  await expect(button(page, '0 Pending')).toBeVisible();
 
   await channel.call('shopper.order', {
     storeId,
     customer: { name: 'Ana', phone: '3125550142' },
     lines: [{ sku: 'MUG', qty: 1 }],
   });
-  await expect(button(page, 'Pending: 1')).toBeVisible();
+  await expect(button(page, '1 Pending')).toBeVisible();
 });

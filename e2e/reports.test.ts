@@ -19,7 +19,7 @@ test('reports follow sales live, compare periods, and export text as text', asyn
   await shop.sell([[mug, 4]], { soldAt: daysAgo(10) });
   await shop.sell([[mug, 3]], { soldAt: daysAgo(3) });
   await openAs(page, shop);
-  await button(page, 'Sales today: $0.00').click();
+  await page.getByRole('button', { name: 'Sales today $0.00' }).click();
   await expect(shown(page, 'No sales in this period')).toBeVisible();
   await shop.sell([[lamp, 1]]);
   await expect(figure(page, 'Revenue: $40.00')).toBeVisible();
@@ -50,7 +50,7 @@ test('acceptance check 11: three sales of two, with no stock left, suggest a reo
   await shop.addItem('NEW');
   for (const days of [1, 9, 20]) await shop.sell([[mug, 2]], { soldAt: daysAgo(days) });
   await openAs(page, shop);
-  await button(page, 'To reorder: 1').click();
+  await button(page, '1 To reorder').click();
   await expect(shown(page, /^(Reorder \d+|Not enough data)$/)).toHaveText(['Reorder 3', 'Not enough data']);
   await expect(shown(page, 'Sold 6 in the last 28 days, so 14 days need 3, and you have none.')).toBeVisible();
 
@@ -70,7 +70,7 @@ test('a suggestion becomes an order, which is received in parts by scanning', as
   await shop.sell([[mug, 8]]);
   await openAs(page, shop, '/suggestions');
   await shown(page, 'Reorder 4').click();
-  await button(page, 'Supplier: not chosen').click();
+  await button(page, 'Supplier: Choose').click();
   await button(page, 'New supplier…').click();
   await field(page, 'Name').fill('Kiln Works');
   await button(page, 'Save supplier').click();

@@ -1,7 +1,7 @@
 import { barcode, button, expect, field, openAs, scanWithKeyboard, shown, tab, test } from './support';
 
 const EAN = '4006381333931';
-const tile = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, `) });
+const tile = (page, name) => page.getByRole('button', { name: new RegExp(`^${name} \\$`) });
 
 test('acceptance check 4: selling 2 of a stock of 6 with threshold 5 leaves 4, and one low-stock alert arrives', async ({
   page,
@@ -16,7 +16,7 @@ test('acceptance check 4: selling 2 of a stock of 6 with threshold 5 leaves 4, a
   await expect(shown(page, 'Low stock: MUG')).toBeVisible();
   await expect(tile(page, 'MUG')).toContainText('4 left');
   await tab(page, 'Home').click();
-  await expect(button(page, 'Sales today: $20.00')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sales today $20.00' })).toBeVisible();
   await button(page, 'Alerts, 1 new').click();
   await expect(page.getByRole('button', { name: /^Low stock: MUG 4 left · / })).toHaveCount(1);
   await button(page, 'Mark all as read').click();

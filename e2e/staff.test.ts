@@ -13,7 +13,7 @@ test('acceptance check 9: a Clerk does not see the Staff and Promotions editors,
   await field(page, 'Email').fill(clerk.email);
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Sign in').click();
-  await expect(button(page, 'Pending: 0')).toBeVisible();
+  await expect(button(page, '0 Pending')).toBeVisible();
   await expect(shown(page, 'Sales today')).toHaveCount(0);
   await tab(page, 'More').click();
   await expect(row(page, 'Settings')).toBeVisible();
@@ -60,7 +60,7 @@ test('an Owner makes a role and invites someone, who lands on Home and is then r
   await field(theirs, 'Your name').fill('Kim');
   await field(theirs, 'Password').fill(PASSWORD);
   await button(theirs, 'Sign up').click();
-  await expect(button(theirs, 'Low stock: 0')).toBeVisible();
+  await expect(button(theirs, '0 Low stock')).toBeVisible();
   await expect(theirs.getByRole('tab')).toHaveText(['Home', 'Products', 'More']);
 
   await row(page, 'Kim').click();
@@ -90,7 +90,7 @@ test('someone with a store of their own joins another by its code, and switches 
   await tab(page, 'More').click();
   await row(page, 'Corner Shop').click();
   await row(page, 'Own Shop').click();
-  await expect(button(page, 'Sales today: $0.00')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sales today $0.00' })).toBeVisible();
 });
 
 test('an invitation’s link waits while someone with an account signs in', async ({ page, shop, server }) => {
@@ -101,7 +101,7 @@ test('an invitation’s link waits while someone with an account signs in', asyn
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Sign in').click();
   await button(page, 'Join').click();
-  await expect(button(page, 'Pending: 0')).toBeVisible();
+  await expect(button(page, '0 Pending')).toBeVisible();
 });
 
 test('settings are saved, and a bad one is named beside its field', async ({ page, shop }) => {

@@ -43,6 +43,6 @@ test('the reason “in-store sale” makes a real order', async ({ page, shop })
   await reason(page, 'In-store sale').click();
   await field(page, 'How many were sold').fill('2');
   await button(page, 'Sell for $20.00').click();
-  await expect(shown(page, '8 in stock')).toBeVisible();
-  expect((await shop.call('home.summary', {})).salesTodayCents).toBe(2000);
+  await expect(page.getByRole('button', { name: 'Sales today $20.00' })).toBeVisible();
+  expect(await shop.stockOf(mug)).toBe(8);
 });

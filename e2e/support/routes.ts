@@ -53,7 +53,7 @@ export async function shopForRoutes(server) {
     stocktake: await idOf('stocktakes.start', {}),
   };
   const urlOf = (route) =>
-    route.replace(/(\w+)\/\[id\]/, (_, kind) => {
+    route.replace('order/[id]/edit', `order/${order.id}/edit`).replace(/(\w+)\/\[id\]/, (_, kind) => {
       if (!ids[kind]) throw new Error(`shopForRoutes needs a ${kind} for ${route}`);
       return `${kind}/${ids[kind]}`;
     });

@@ -34,22 +34,22 @@ export function Grid<Item>({ tile, ...list }: GridProps<Item>) {
 }
 
 interface TileProps {
-  /** What a screen reader says for the whole tile. */
-  label: string;
   onPress(): unknown;
   /** How many are picked. It is drawn over the tile, so that a tap never moves the grid. */
   picked?: number;
   children: ReactNode;
 }
 
-export function Tile({ label, onPress, picked = 0, children }: TileProps) {
+export function Tile({ onPress, picked = 0, children }: TileProps) {
   const styles = useStyles();
   return (
-    <Touch aria-label={label} onPress={() => onPress()} style={[styles.tile, picked > 0 && styles.selected]}>
+    <Touch onPress={() => onPress()} style={[styles.tile, picked > 0 && styles.selected]}>
       {children}
-      <View style={styles.picked}>
-        <Badge count={picked} upTo={9999} />
-      </View>
+      {picked > 0 && (
+        <View role="img" aria-label={`${picked} picked`} style={styles.picked}>
+          <Badge count={picked} upTo={9999} />
+        </View>
+      )}
     </Touch>
   );
 }
@@ -66,7 +66,7 @@ interface CountTileProps {
 export function CountTile({ label, count, icon, tone, onPress }: CountTileProps) {
   return (
     <View style={useStyles().share}>
-      <Tile label={`${label}: ${count}`} onPress={onPress}>
+      <Tile onPress={onPress}>
         <Row justify="space-between" gap={1} wrap>
           <Text type="title" ink={tone ? inkOf(tone) : 'text'} figure>
             {count}

@@ -36,9 +36,5 @@ export function Headline({ label, value, note, onPress }: HeadlineProps) {
     </BandContent>
   );
   if (!onPress) return content;
-  return (
-    <Tappable label={`${label}: ${value}`} onPress={onPress}>
-      {content}
-    </Tappable>
-  );
+  return <Tappable onPress={onPress}>{content}</Tappable>;
 }

@@ -18,7 +18,13 @@ export function Picture({ name, source, size = 'small' }: PictureProps) {
   return (
     <View aria-hidden style={[styles.frame, { width: side, height: side, backgroundColor: tint }]}>
       {source ? (
-        <Image source={source} recyclingKey={source.uri} contentFit="cover" alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={source}
+          recyclingKey={source.uri}
+          contentFit="cover"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Text type={size === 'small' ? 'strong' : 'display'} allowFontScaling={false}>
           {letters[0]?.toUpperCase()}
@@ -30,11 +36,11 @@ export function Picture({ name, source, size = 'small' }: PictureProps) {
 
 /** Shown whole, for a picture that has to be read. */
 export function LargePicture({ label, source }: { label: string; source: ImageSource | undefined }) {
-  return <Image source={source} alt={label} contentFit="contain" style={styles.large} />;
+  return <Image source={source} accessibilityLabel={label} contentFit="contain" style={styles.large} />;
 }
 
 export function Logo() {
-  return <Image source={require('../../assets/icon.png') as number} alt="" style={styles.logo} />;
+  return <Image source={require('../../assets/icon.png') as number} accessibilityLabel="" style={styles.logo} />;
 }
 
 const styles = StyleSheet.create({

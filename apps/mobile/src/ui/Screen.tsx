@@ -106,10 +106,17 @@ const STACKED = Platform.select({ web: { presentation: 'transparentModal' } as c
 /** Screens draw their own band, so a stack draws none. */
 export const useStackOptions = () => ({ headerShown: false, contentStyle: useStyles().screen, ...STACKED });
 
+/** A page with nothing to press on it could not otherwise be scrolled without a mouse. */
+const KEYBOARD_SCROLLS = Platform.select({ web: 0 as const });
+
 /** A screen's scrolling content: sections, with the standard margins between them. */
 export function Page({ children }: { children: ReactNode }) {
   return (
-    <ScrollView contentContainerStyle={useStyles().page} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      tabIndex={KEYBOARD_SCROLLS}
+      contentContainerStyle={useStyles().page}
+      keyboardShouldPersistTaps="handled"
+    >
       {children}
     </ScrollView>
   );

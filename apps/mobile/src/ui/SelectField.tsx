@@ -33,7 +33,7 @@ export function SelectField({ label, choices, value, onChange, hint, error }: Se
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Touch
-        aria-label={`${label}: ${chosen || 'not chosen'}`}
+        aria-label={`${label}: ${chosen || 'Choose'}`}
         onPress={() => setOpen(true)}
         style={[styles.box, !!error && styles.invalid]}
       >

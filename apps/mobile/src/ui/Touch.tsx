@@ -24,8 +24,8 @@ export function Touch({ style, children, disabled, ...props }: TouchProps) {
   );
 }
 
-/** Makes a picture or a figure a button. */
-export function Tappable({ label, onPress, children }: { label: string; onPress(): unknown; children: ReactNode }) {
+/** Makes a picture or a figure a button. One that shows words is named by them. */
+export function Tappable({ label, onPress, children }: { label?: string; onPress(): unknown; children: ReactNode }) {
   return (
     <Touch aria-label={label} onPress={() => onPress()}>
       {children}

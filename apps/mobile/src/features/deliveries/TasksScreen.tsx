@@ -59,10 +59,7 @@ function Task({ task }: { task: Delivery }) {
   return (
     <Column pad={2}>
       <Section>
-        <Tappable
-          label={`Order #${orderNumber}, ${customerName ?? address}`}
-          onPress={() => router.push(`/delivery/${id}`)}
-        >
+        <Tappable onPress={() => router.push(`/delivery/${id}`)}>
           <Row justify="space-between" gap={2} wrap>
             <Text type="label">{describeWindow(task, format)}</Text>
             {isOverdue(task) && <Pill tone="warning" label="Overdue" />}

@@ -46,9 +46,5 @@ export function ConnectionBanner() {
     </>
   );
   if (unsent.length === 0) return banners;
-  return (
-    <Tappable label="Unsent work" onPress={() => router.navigate('/unsent')}>
-      {banners}
-    </Tappable>
-  );
+  return <Tappable onPress={() => router.navigate('/unsent')}>{banners}</Tappable>;
 }

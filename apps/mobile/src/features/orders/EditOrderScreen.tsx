@@ -2,6 +2,7 @@ import { contract, LIMITS } from '@retail-merchant/core';
 import { orderNote, type Order, type OrderLine } from '@retail-merchant/core/orders';
 import { variantName, type ListedVariant } from '@retail-merchant/core/stock';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -10,6 +11,7 @@ import { optionalAmount, requireUnlock, useAnswer, useCommand, useFormat, useSna
 import {
   Button,
   Column,
+  Empty,
   Figure,
   FormText,
   goBack,
@@ -31,10 +33,14 @@ type Line = Pick<OrderLine, 'variantId' | 'name' | 'qty' | 'unitPriceCents'>;
 
 export function EditOrderScreen({ id }: { id: string }) {
   const order = useSnapshot('orders.get', { id });
-  if (order.data) return <EditForm order={order.data} />;
+  if (order.data?.status === 'pending') return <EditForm order={order.data} />;
   return (
     <Screen title="Edit order" back={`/order/${id}`}>
-      <Loaded from={order}>{() => null}</Loaded>
+      <Loaded from={order}>
+        {({ status }) => (
+          <Empty icon={Lock} title={`This order is ${status}`} hint="Only a pending order can be changed." />
+        )}
+      </Loaded>
     </Screen>
   );
 }

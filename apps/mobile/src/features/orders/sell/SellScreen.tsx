@@ -1,6 +1,6 @@
 import { sumOf } from '@retail-merchant/core/collections';
 import { quantityIn } from '@retail-merchant/core/orders';
-import { variantName, type ListedVariant } from '@retail-merchant/core/stock';
+import { type ListedVariant } from '@retail-merchant/core/stock';
 import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { memo, useEffect, useState } from 'react';
@@ -115,11 +115,7 @@ const ItemTile = memo(function ItemTile({ variant }: { variant: ListedVariant })
   const price = useFormat().money(variant.priceCents);
   const inCart = useCart((cart) => quantityIn(cart, variant.id));
   return (
-    <Tile
-      label={`${variantName(variant)}, ${price}${inCart > 0 ? `, ${inCart} in the cart` : ''}`}
-      picked={inCart}
-      onPress={() => addToCart(variant)}
-    >
+    <Tile picked={inCart} onPress={() => addToCart(variant)}>
       <Row gap={2} align="flex-start">
         <ProductPicture name={variant.productName} photoId={variant.photoId} />
         <Column grow>
