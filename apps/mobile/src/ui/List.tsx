@@ -23,6 +23,7 @@ export function List<Item>({
   columns,
   onEndReached,
 }: ListProps<Item> & { items: readonly Item[] }) {
+  if (items.length === 0 && empty && !header) return empty;
   return (
     <FlashList
       data={items}
@@ -49,18 +50,9 @@ export interface Paged<Item> extends Loadable<Item[]> {
 export function PagedList<Item>({ from, ...props }: ListProps<Item> & { from: Paged<Item>; empty: ReactElement }) {
   return (
     <Loaded from={from}>
-      {(items) =>
-        items.length === 0 && !props.header ? (
-          props.empty
-        ) : (
-          <List
-            items={items}
-            onEndReached={from.loadMore}
-            footer={from.isLoadingMore ? <Loading /> : null}
-            {...props}
-          />
-        )
-      }
+      {(items) => (
+        <List items={items} onEndReached={from.loadMore} footer={from.isLoadingMore ? <Loading /> : null} {...props} />
+      )}
     </Loaded>
   );
 }

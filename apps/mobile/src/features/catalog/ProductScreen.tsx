@@ -1,5 +1,6 @@
 import type { Product } from '@retail-merchant/core/catalog';
 import { router } from 'expo-router';
+import Barcode from 'lucide-react-native/icons/barcode';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -7,6 +8,9 @@ import { useAnswer, useCan, useCommand, useFormat, useQueuedStock } from '@/data
 import { Button, Halves, ListRow, Loaded, Notice, Page, Row, Screen, Section, Text, toastFailure } from '@/ui';
 import { ProductPicture, StockNote } from './parts';
 import { useDeleteProduct } from './useDeleteProduct';
+
+/** Characters, on a small phone. */
+const FITS_THE_TITLE = 26;
 
 export function ProductScreen({ id }: { id: string }) {
   const product = useAnswer('products.get', { id });
@@ -29,6 +33,7 @@ function Details({
   return (
     <Page>
       <Notice tone="warning">{archived && 'This product is deleted, so it is off sale.'}</Notice>
+      {name.length > FITS_THE_TITLE && <Text type="strong">{name}</Text>}
       {photoIds.length > 0 && (
         <Row gap={2} wrap>
           {photoIds.map((photoId) => (
@@ -55,11 +60,12 @@ function Details({
           />
         ))}
       </Section>
-      {can('reports') && (
-        <Section rows>
+      <Section rows>
+        {can('reports') && (
           <ListRow icon={ChartColumn} title="Sales report" onPress={() => router.push(`/product/${id}/report`)} />
-        </Section>
-      )}
+        )}
+        <ListRow icon={Barcode} title="Print labels" onPress={() => router.push(`/labels?productId=${id}`)} />
+      </Section>
     </Page>
   );
 }

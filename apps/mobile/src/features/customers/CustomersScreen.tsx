@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useCan } from '@/data';
@@ -24,7 +23,7 @@ export function CustomersScreen() {
       {can('promotions') && (
         <Button kind="secondary" icon={FileUp} label="Import" onPress={() => router.push('/import-customers')} />
       )}
-      {can(['orders', 'chat']) && <Button icon={UserPlus} label="New customer" onPress={() => setAdding(true)} />}
+      {can(['orders', 'chat']) && <Button label="New customer" onPress={() => setAdding(true)} />}
     </Halves>
   );
   return (

@@ -1,7 +1,6 @@
 import { countOf } from '@retail-merchant/core/text';
 import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import Plus from 'lucide-react-native/icons/plus';
 import { useFormat, useList } from '@/data';
 import { Button, Empty, Halves, ListDetail, ListRow, PagedList, Pill, Screen, useOpenRow } from '@/ui';
 import { PromotionScreen } from './PromotionScreen';
@@ -22,7 +21,7 @@ export function PromotionsScreen() {
         footer={
           <Halves>
             <Button kind="secondary" label="Send an offer" onPress={() => router.push('/offer')} />
-            <Button icon={Plus} label="New promotion" onPress={() => router.push('/promotion/new')} />
+            <Button label="New promotion" onPress={() => router.push('/promotion/new')} />
           </Halves>
         }
       >

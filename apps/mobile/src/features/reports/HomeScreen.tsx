@@ -11,6 +11,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useAnswer, useCan, useFormat, useStore } from '@/data';
@@ -59,6 +60,7 @@ function Dashboard({ orders, lowStock, openReturns, unreadChats, recounts, sales
   return (
     <Page>
       {!hasProducts && can('catalog') && <FirstProduct />}
+      {hasProducts && orders?.completed === 0 && can('orders') && <FirstSale />}
       <Tiles
         title="Orders"
         tiles={[
@@ -156,6 +158,18 @@ function FirstProduct() {
         <Button label="Add your first product" icon={Plus} onPress={() => router.push('/product/new')} />
         <Button label="Import CSV" kind="secondary" icon={FileUp} onPress={() => router.push('/import')} />
       </Column>
+    </Section>
+  );
+}
+
+function FirstSale() {
+  return (
+    <Section>
+      <Column gap={1}>
+        <Text type="title">Ready to sell</Text>
+        <Text ink="muted">Tap an item, then Cash or Card. Stock and reports follow by themselves.</Text>
+      </Column>
+      <Button label="Make your first sale" icon={ShoppingBasket} onPress={() => router.navigate('/sell')} />
     </Section>
   );
 }
