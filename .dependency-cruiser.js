@@ -26,7 +26,7 @@ const FEATURE_ORDER = [
 ];
 
 const FEATURES = '^apps/server/src/features';
-const TESTS = '\\.test\\.tsx?$|/testing/';
+const TESTS = '\\.test\\.tsx?$|/testing/|^e2e/';
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 
 export default {

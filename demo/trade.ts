@@ -1,8 +1,8 @@
 // What happens in the shop on one day, as things to do at given hours.
 import { stillToCome } from '@retail-merchant/core/purchasing';
-import { addMilliseconds, HOUR_MS } from '@retail-merchant/core/time';
+import { addMilliseconds, HOUR_MS, lastDays, localDate } from '@retail-merchant/core/time';
 import type { Chance } from '../bench/chance';
-import type { Cast } from './people';
+import { TIME_ZONE, type Cast } from './people';
 import { unlessRefused, type Shoppers } from './shoppers';
 
 export interface Scene {
@@ -14,6 +14,7 @@ export interface Scene {
 }
 
 const RETURN_REASONS = ['Wrong size', 'Arrived chipped', 'Changed my mind', 'Not as pictured'];
+const FLOAT_CENTS = 15_000;
 /** Walk-in sales, from Sunday to Saturday. */
 const FOOTFALL = [12, 7, 8, 9, 10, 14, 20];
 
@@ -25,6 +26,8 @@ export function planDay(scene: Scene, weekday: number) {
   for (let orders = 2 + chance.below(4); orders > 0; orders--) sometime(takeAnOrder);
   if (chance.below(2)) sometime(chat);
   later(0, () => readAlerts(scene));
+  later(0, () => scene.cast.clerk.call('till.open', { floatCents: FLOAT_CENTS }));
+  later(10.5, (now) => cashUp(scene, now));
   if (weekday === 1) later(0, () => restock(scene));
 }
 
@@ -91,4 +94,12 @@ async function readAlerts({ cast }: Scene) {
     const [newest] = (await member.call('notifications.list', { limit: 1 })).items;
     if (newest) await member.call('notifications.markRead', { throughId: newest.id });
   }
+}
+
+async function cashUp({ cast, chance }: Scene, now: string) {
+  const { byTender } = await cast.owner.call('reports.sales', lastDays(1, localDate(now, TIME_ZONE)));
+  const takenCents = byTender.find(({ name }) => name === 'Cash')?.netCents ?? 0;
+  await cast.manager.call('till.close', {
+    countedCents: FLOAT_CENTS + takenCents + chance.pick([0, 0, 0, 0, -100, 25]),
+  });
 }

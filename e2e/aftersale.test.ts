@@ -168,7 +168,7 @@ test('acceptance check 8: the code of a 10% promotion that ended yesterday is re
   await expect(row(page, '10% off 10% off on everything')).toContainText('Ended');
 
   await page.goto('/sell');
-  await row(page, 'MUG, ').click();
+  await row(page, 'MUG \\$').click();
   await tab(page, 'Cart (1)').click();
   await enterCode(page, 'spring');
   await expect(shown(page, 'The code SPRING has expired.')).toBeVisible();
@@ -185,12 +185,12 @@ test('the till prices an offer by itself, takes a code in its place, and adds a 
   );
   await shop.call('promotions.create', runningPromotion({ type: 'loyalty', pointsPerUnit: 2, code: 'CLUB' }));
   await openAs(page, shop, '/sell');
-  await row(page, 'MUG, ').click();
+  await row(page, 'MUG \\$').click();
   await expect(shown(page, 'Mug week')).toBeVisible();
   await button(page, 'Cash').click();
   await expect(shown(page, 'Sold for $9.00 · Order #1')).toBeVisible();
 
-  await row(page, 'MUG, ').click();
+  await row(page, 'MUG \\$').click();
   await tab(page, 'Cart (1)').click();
   await enterCode(page, 'CLUB');
   await expect(shown(page, /needs a customer/)).toBeVisible();

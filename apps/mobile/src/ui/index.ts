@@ -30,7 +30,7 @@ export * from './Stepper';
 export * from './SwipeRow';
 export * from './Text';
 export * from './TextField';
-export { useIsWide, type Ink, type Tone } from './theme';
+export { useIsWide, type Tone } from './theme';
 export * from './Thread';
 export * from './Timeline';
 export * from './toasts';

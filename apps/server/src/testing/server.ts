@@ -62,5 +62,3 @@ export function useServer(
     },
   };
 }
-
-export type TestServer = ReturnType<typeof useServer>;

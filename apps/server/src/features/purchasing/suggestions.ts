@@ -58,7 +58,7 @@ export async function linesToCome({ db, store }: StoreReading, variantIds: strin
   return groupBy(lines, (line) => line.variantId);
 }
 
-export async function suppliersOf({ db, store }: StoreReading, variantIds: string[]) {
+async function suppliersOf({ db, store }: StoreReading, variantIds: string[]) {
   const links = db
     .selectFrom('variantSuppliers')
     .selectAll()
