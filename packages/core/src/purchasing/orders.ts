@@ -28,6 +28,8 @@ const purchaseLine = z.object({
   sku: z.string(),
   qty: z.int(),
   receivedQty: z.int(),
+  /** It can still be received, but its stock is out of sight until the product is restored. */
+  deleted: z.boolean(),
   /** The variant's cost today. Null where it is unknown, and for members who may not see costs. */
   unitCostCents: z.int().nullable(),
 });

@@ -33,7 +33,7 @@ export const homeCalls = {
       newCustomers: z.int(),
       returningCustomers: z.int(),
       days: z.array(z.object({ date: z.string(), revenueCents: z.int() })),
-      /** Sales of the items that it covers, beside as many days before it began. Null until it has begun. */
+      /** Sales of the items that it covers, beside as many days before it began. Null until then, and without `reports`. */
       covered: z.object({ during: coveredSales, before: coveredSales }).nullable(),
     }),
   }),

@@ -34,7 +34,7 @@ const shift = z.object({
   openedAt: z.string(),
   openedBy: z.string(),
   entries: z.array(cashEntry),
-  /** Cash is left out while the shift is open, so that the count is not made to fit. */
+  /** While the shift is open, cash is left out so that the count is not made to fit, and a plain seller gets none. */
   tenders: z.array(tenderTotals),
 });
 export type Shift = z.infer<typeof shift>;

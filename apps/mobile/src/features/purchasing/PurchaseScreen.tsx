@@ -25,7 +25,7 @@ import {
   toast,
   toastFailure,
 } from '@/ui';
-import { statusPill, supplierOf } from './words';
+import { lineName, statusPill, supplierOf } from './words';
 
 async function share(id: string) {
   const { text } = await callServer('purchases.share', { id });
@@ -59,9 +59,9 @@ export function PurchaseScreen({ id }: { id: string }) {
             keyOf={({ variantId }) => variantId}
             header={<Summary {...loaded} />}
             footer={isOpen ? <CloseButton {...loaded} /> : null}
-            row={({ name, sku, qty, receivedQty, unitCostCents }) => (
+            row={({ name, deleted, sku, qty, receivedQty, unitCostCents }) => (
               <ListRow
-                title={name}
+                title={lineName(name, deleted)}
                 subtitle={unitCostCents === null ? sku : `${sku} · ${money(unitCostCents)} each`}
                 value={loaded.receivedUnits > 0 ? `${count(receivedQty)} of ${count(qty)}` : count(qty)}
               />

@@ -9,6 +9,7 @@ import { buzz } from '@/device/buzz';
 import { Button, Empty, goBack, Halves, List, ListRow, Loaded, Notice, Screen, toast, useLeaveGuard } from '@/ui';
 import { NoMatch, useVariantFinder } from '../catalog';
 import { QuantityStepper } from '../scanning';
+import { lineName } from './words';
 
 export function ReceiveScreen({ id }: { id: string }) {
   const { count } = useFormat();
@@ -75,10 +76,10 @@ export function ReceiveScreen({ id }: { id: string }) {
             items={finder.isSearching ? awaited.filter(({ variantId }) => found.has(variantId)) : awaited}
             keyOf={({ variantId }) => variantId}
             empty={finder.isSearching ? <NoMatch /> : <Empty icon={PackageCheck} title="Everything has come" />}
-            row={({ variantId, name, sku, qty, most }) => (
+            row={({ variantId, name, deleted, sku, qty, most }) => (
               <ListRow
                 key={variantId}
-                title={name}
+                title={lineName(name, deleted)}
                 subtitle={`${sku} · ${count(most)} to come`}
                 selected={qty === most}
                 trailing={

@@ -12,3 +12,5 @@ export function statusPill({ status, receivedUnits }: PurchaseSummary): PillProp
 }
 
 export const supplierOf = ({ supplierName }: PurchaseSummary) => supplierName ?? 'No supplier';
+
+export const lineName = (name: string, deleted: boolean) => (deleted ? `${name} (deleted)` : name);

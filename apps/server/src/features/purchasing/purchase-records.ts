@@ -37,6 +37,7 @@ export async function loadPurchase(context: StoreReading, id: string): Promise<P
       ...line,
       name: nameOf(variant),
       sku: variant.sku,
+      deleted: !variant.onSale,
       unitCostCents: presentVariant(context, variant).costCents,
     })),
   };

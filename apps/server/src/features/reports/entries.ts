@@ -1,5 +1,6 @@
 // What each event adds to the kept totals. A sale's transaction and `check` both count with these.
 import { indexBy } from '@retail-merchant/core/collections';
+import { CUSTOM_PRODUCT_ID, CUSTOM_VARIANT_IDS } from '@retail-merchant/core/orders';
 import { monthOf } from '@retail-merchant/core/time';
 import { fromJson, type Tables } from '../../platform/index';
 import type { OrderLineRow, PaymentRow, ReturnedGoodsRow } from '../orders/index';
@@ -33,6 +34,12 @@ const entry = (storeId: string, date: string, split: Split, name: string, totals
   ...totals,
 });
 
+/** Custom items are one row, whichever place each had in its sale. */
+const reportedAs = ({ productId, variantId }: OrderLineRow) => ({
+  productId,
+  variantId: productId === CUSTOM_PRODUCT_ID ? (CUSTOM_VARIANT_IDS[0] ?? variantId) : variantId,
+});
+
 function costedOf({ unitCostCents }: OrderLineRow, qty: number, centsWithoutTax: number): Costed {
   if (unitCostCents === null) return { costedCents: 0, costCents: 0 };
   return { costedCents: centsWithoutTax, costCents: unitCostCents * qty };
@@ -61,7 +68,7 @@ export function entriesOfSale(order: Sale, date: string): Entries {
     monthlyVariantSales: [],
   };
   for (const line of order.lines) {
-    const { productId, variantId } = line;
+    const { productId, variantId } = reportedAs(line);
     const sold = { count: line.qty, revenueCents: line.totalCents };
     const costed = costedOf(line, line.qty, line.totalCents - line.taxCents);
     const rateName = rateNames.get(line.taxRateId);
@@ -80,7 +87,7 @@ export function entriesOfReturn(order: Sale, goods: readonly ReturnedGoodsRow[])
   for (const { storeId, position, qty, worthCents, taxCents, returnedOn: date } of goods) {
     const line = lines.get(position);
     if (!line) throw new Error(`Order ${order.id} has no line ${position}`);
-    const { productId, variantId } = line;
+    const { productId, variantId } = reportedAs(line);
     const costed = costedOf(line, -qty, taxCents - worthCents);
     const rateName = rateNames.get(line.taxRateId);
     entries.dailyTotals.push(entry(storeId, date, 'category', line.category, costed));

@@ -1,3 +1,4 @@
+import { can } from '@retail-merchant/core/access';
 import { sumOf } from '@retail-merchant/core/collections';
 import type { Promotion } from '@retail-merchant/core/promotions';
 import { fold } from '@retail-merchant/core/text';
@@ -41,7 +42,8 @@ export const promotionPerformance = handle('promotions.performance', async (cont
     .selectFrom('orders as o')
     .where('o.storeId', '=', store.id)
     .where('o.promotionId', '=', id)
-    .where('o.status', '!=', 'canceled');
+    .where('o.status', '!=', 'canceled')
+    .where('o.voidedAt', 'is', null);
 
   const days = await uses
     .select(({ fn }) => [
@@ -64,7 +66,8 @@ export const promotionPerformance = handle('promotions.performance', async (cont
             .whereRef('earlier.storeId', '=', 'o.storeId')
             .whereRef('earlier.customerId', '=', 'o.customerId')
             .whereRef('earlier.number', '<', 'o.number')
-            .where('earlier.status', '!=', 'canceled'),
+            .where('earlier.status', '!=', 'canceled')
+            .where('earlier.voidedAt', 'is', null),
         ),
       ),
     )
@@ -82,9 +85,13 @@ export const promotionPerformance = handle('promotions.performance', async (cont
       date,
       revenueCents: days.find((day) => day.completedOn === date)?.revenueCents ?? 0,
     })),
-    covered: span && {
-      during: await coveredSales(context, promotion, span),
-      before: await coveredSales(context, promotion, lastDays(lengthOf(span), eve)),
-    },
+    // For a promotion on everything, these are the store's sales totals.
+    covered:
+      span && can(context.member, 'reports')
+        ? {
+            during: await coveredSales(context, promotion, span),
+            before: await coveredSales(context, promotion, lastDays(lengthOf(span), eve)),
+          }
+        : null,
   };
 });

@@ -7,7 +7,7 @@ import { returnsOf } from './records';
 
 const SHOWN = 10;
 
-/** Returns asked for in the period and not rejected, beside what was sold in it. */
+/** Returns asked for in the period and not rejected, beside what was sold in it. Voids are in neither. */
 export const trends = handle('returns.trends', async (context, { from, to }) => {
   const requested = await returnsOf(context)
     .clearSelect()
@@ -45,12 +45,26 @@ export const trends = handle('returns.trends', async (context, { from, to }) => 
     .groupBy('productId')
     .execute();
 
+  const voided = await returnsOf(context)
+    .innerJoin('orders as o', (join) => join.onRef('o.storeId', '=', 'r.storeId').onRef('o.id', '=', 'r.orderId'))
+    .innerJoin('orderLines as l', (join) => join.onRef('l.storeId', '=', 'o.storeId').onRef('l.orderId', '=', 'o.id'))
+    .clearSelect()
+    .select(({ fn }) => ['l.productId', fn.sum<number>('l.qty').as('units')])
+    .where('r.createdOn', '>=', from)
+    .where('r.status', '!=', 'rejected')
+    .where('o.voidedAt', 'is not', null)
+    .where('o.completedOn', '>=', from)
+    .where('o.completedOn', '<=', to)
+    .groupBy('l.productId')
+    .execute();
+  const unitsOf = (id: string, rows: typeof sold) => rows.find(({ productId }) => productId === id)?.units ?? 0;
+
   const reasons = [...groupBy(requested, ({ reason }) => fold(reason).replace(/[\s.!]+$/, '')).values()];
   return {
     returnCount: requested.length,
     products: mostReturned.map((product) => ({
       ...product,
-      soldUnits: sold.find(({ productId }) => productId === product.productId)?.units ?? 0,
+      soldUnits: unitsOf(product.productId, sold) - unitsOf(product.productId, voided),
     })),
     reasons: reasons
       .map((same) => ({ reason: same[0]?.reason ?? '', count: same.length }))

@@ -56,6 +56,26 @@ test('a difference is not mended twice, by a correction since or by a sale that 
   expect(await Promise.all([mug, cap].map(shop.stockOf))).toEqual([4, 9]);
 });
 
+test('a sale that syncs after the stocktake is applied does not take its goods a second time', async () => {
+  const shop = await openShop(server);
+  const [mug, cap, pen] = [
+    await shop.addItem('MUG'),
+    await shop.addItem('CAP', { stock: 3 }),
+    await shop.addItem('PEN'),
+  ];
+  const soldAt = new Date(Date.now() - 60_000).toISOString();
+  const { count, apply } = await startCounting(shop);
+  await Promise.all([count(mug, 8), count(cap, 1)]);
+  await apply();
+  await shop.sell(
+    [mug, cap, pen].map((variant) => [variant, 2]),
+    { soldAt, correctCount: true },
+  );
+  expect(await Promise.all([mug, cap, pen].map(shop.stockOf))).toEqual([8, 1, 8]);
+  await shop.sell([[mug, 1]]);
+  expect(await shop.stockOf(mug)).toBe(7);
+});
+
 test('the recount list is counted, and keeps only an item that has since sold more than was found', async () => {
   const shop = await openShop(server);
   const [mug, cap] = [await shop.addItem('MUG', { stock: 0 }), await shop.addItem('CAP')];

@@ -1,3 +1,4 @@
+import { can, SALE_REVIEWERS } from '@retail-merchant/core/access';
 import { groupBy } from '@retail-merchant/core/collections';
 import { TENDERS } from '@retail-merchant/core/orders';
 import { expectedInDrawer, type CashEntry, type ClosedShift, type Shift } from '@retail-merchant/core/till';
@@ -69,7 +70,8 @@ async function contentsOf({ db, store }: StoreReading, rows: readonly ShiftRow[]
 
 export async function presentOpenShift(context: StoreReading, row: ShiftRow): Promise<Shift> {
   const shift = (await contentsOf(context, [row]))(row);
-  return { ...shift, tenders: shift.tenders.filter(({ tender }) => tender !== 'cash') };
+  const seesTakings = !!context.member && can(context.member, SALE_REVIEWERS);
+  return { ...shift, tenders: shift.tenders.filter(({ tender }) => seesTakings && tender !== 'cash') };
 }
 
 export async function closedShiftPresenter(context: StoreReading, rows: readonly ShiftRow[]) {
