@@ -27,7 +27,12 @@ const reportShopper = (error: Error) => console.log(`A shopper was turned away: 
 
 async function main() {
   // No other setting is taken from the environment, so that the demo can never touch a real shop's database or mail.
-  const settings = readSettings({ PORT: process.env.PORT, HOST: process.env.HOST, DATA_DIR: 'demo-data' });
+  const settings = readSettings({
+    PORT: process.env.PORT,
+    HOST: process.env.HOST,
+    DATA_DIR: 'demo-data',
+    BACKUPS_KEPT: '0',
+  });
   if (!existsSync(settings.DATA_DIR)) {
     console.log('Living through three months in the shop. This takes about half a minute.');
     const unfinished = `${settings.DATA_DIR}-unfinished`;
