@@ -1,9 +1,11 @@
 import Sqlite from 'better-sqlite3';
 import {
+  LimitNode,
   sql,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
+  ValueNode,
   type BinaryOperationNode,
   type CompiledQuery,
   type QueryResult,
@@ -22,6 +24,11 @@ class Compiler extends SqliteQueryCompiler {
     this.append(' in (select value from json_each(');
     this.appendValue(values);
     this.append('))');
+  }
+
+  /** SQLite plans a statement anew at every run if its limit is a parameter. */
+  protected override visitLimit(node: LimitNode) {
+    super.visitLimit(ValueNode.is(node.limit) ? LimitNode.create(ValueNode.createImmediate(node.limit.value)) : node);
   }
 }
 

@@ -57,5 +57,6 @@ export function upsertRows<Table extends keyof Tables>(
 
 /** Takes the text literally. Both sides must be folded already, since the engines disagree on letter case. */
 export function containsText(column: string, text: string) {
-  return sql<SqlBool>`${sql.ref(column)} like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
+  // SQLite plans a statement anew at every run if the whole pattern is a parameter.
+  return sql<SqlBool>`${sql.ref(column)} like ('%' || ${text.replace(/[\\%_]/g, '\\$&')} || '%') escape '\\'`;
 }

@@ -1,21 +1,17 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
-import { bestReading, HEADER_SEARCH_ROWS, notATable, startTable, unreadable } from './table';
+import { bestReading, HEADER_SEARCH_ROWS, startTable, unreadable } from './table';
 import type { KnowsName, Table } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const OPENING_BYTES = 32 * 1024;
 const LARGE_BYTES = 512 * 1024;
 
-function decode(bytes: Uint8Array, judgedBy: Uint8Array): string {
-  const encoding = chardet.detect(judgedBy) ?? '';
-  if (!iconv.encodingExists(encoding)) throw notATable();
-  return iconv.decode(Buffer.from(bytes), encoding);
-}
-
-export function readCsv(bytes: Uint8Array, knows: KnowsName): Table {
-  // Judging a large file's encoding takes seconds, so a rough reading comes first, to refuse it quickly.
+export async function readCsv(bytes: Uint8Array, knows: KnowsName): Promise<Table> {
+  // Text in any other encoding is almost never valid UTF-8, and judging an encoding costs more than the reading.
+  if (isUtf8(bytes) && !bytes.includes(0)) return parse(new TextDecoder().decode(bytes), knows);
+  const { decode } = await import('./encodings');
+  // For a large file it takes seconds, so a rough reading comes first, to refuse it quickly.
   if (bytes.length > LARGE_BYTES) parse(decode(bytes, bytes.subarray(0, OPENING_BYTES)), knows);
   return parse(decode(bytes, bytes), knows);
 }
