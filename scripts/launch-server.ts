@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -30,9 +30,10 @@ export async function spawnServer(env: Record<string, string>, [program = '', ..
   };
 }
 
-/** The built product, as `npm start` runs it, on a port and a data folder of its own. */
-export async function launchServer(environment: Record<string, string> = {}) {
+/** The built product, as `npm start` runs it, on a port and a data folder of its own, which may start as a copy. */
+export async function launchServer(environment: Record<string, string> = {}, copyOf?: string) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'retail-merchant-'));
+  if (copyOf) await cp(copyOf, dataDir, { recursive: true });
   const server = await spawnServer({ ...QUIET_SETTINGS, DATA_DIR: dataDir, ...environment });
   return { ...server, dataDir, stop: () => server.stop().then(() => rm(dataDir, { recursive: true })) };
 }
