@@ -1,3 +1,4 @@
+import { runningPromotion } from '../apps/server/src/testing/shop';
 import { barcode, button, expect, field, openAs, scanWithKeyboard, shown, tab, test } from './support';
 
 const EAN = '4006381333931';
@@ -62,7 +63,7 @@ test('a blocked sale shows what is short, can correct the count and sell, and le
 
   await tab(page, 'Home').click();
   await button(page, 'Recount 1 item').click();
-  await page.getByRole('button', { name: /^MUG/ }).click();
+  await tile(page, 'MUG').click();
   await field(page, 'How many are on the shelf').fill('3');
   await button(page, 'Save').click();
   await expect(shown(page, 'Nothing to recount')).toBeVisible();
@@ -139,4 +140,27 @@ test('with no camera, the code can be typed', async ({ page, shop }) => {
   await field(page, 'Code').fill('mug');
   await button(page, 'Use this code').click();
   await expect(tab(page, 'Cart (1)')).toBeVisible();
+});
+
+test('a screen left alone follows the clock: an offer ends in the cart, and an order grows older', async ({
+  page,
+  shop,
+}) => {
+  const mug = await shop.addItem('MUG');
+  await shop.shopperOrders([[mug, 1]]);
+  await shop.call('promotions.create', runningPromotion({ endsAt: new Date(Date.now() + 600_000).toISOString() }));
+  await page.clock.install();
+  await openAs(page, shop, '/sell');
+  await tile(page, 'MUG').click();
+  await expect(shown(page, '$9.00')).toBeVisible();
+  // So that no answer from the server redraws anything.
+  await page.context().setOffline(true);
+  await page.clock.fastForward('11:00');
+  await expect(shown(page, '$9.00')).toBeHidden();
+
+  await page.context().setOffline(false);
+  await tab(page, 'Orders').click();
+  await expect(page.getByText(/^1\d min ago/)).toBeVisible();
+  await page.clock.fastForward('01:00:00');
+  await expect(page.getByText(/^1 h ago/)).toBeVisible();
 });

@@ -8,7 +8,6 @@ const { tag, decimalMark } = deviceLocale;
 const counts = new Intl.NumberFormat(tag);
 const percents = new Intl.NumberFormat(tag, { style: 'percent' });
 const days = new Intl.DateTimeFormat(tag, { timeZone: 'UTC', month: 'short', day: 'numeric' });
-const MINUTE_MS = 60_000;
 
 const formatsFor = memoize((currency: string) =>
   memoize((timeZone: string) => {
@@ -32,13 +31,6 @@ const formatsFor = memoize((currency: string) =>
       amountText: (cents: number) => amountAsText(cents, currency, decimalMark),
       count: (count: number) => counts.format(count),
       change: (delta: number) => `${delta < 0 ? '−' : '+'}${counts.format(Math.abs(delta))}`,
-      age(instant: string) {
-        const minutes = Math.floor((Date.now() - Date.parse(instant)) / MINUTE_MS);
-        if (minutes < 1) return 'Just now';
-        if (minutes < 60) return `${minutes} min ago`;
-        if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
-        return minutes < 7 * 24 * 60 ? `${Math.floor(minutes / (24 * 60))} d ago` : date(instant);
-      },
     };
   }),
 );

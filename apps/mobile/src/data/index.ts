@@ -1,5 +1,6 @@
 export * from './calls';
 export * from './cache';
+export * from './clock';
 export * from './format';
 export * from './live';
 export * from './membership';

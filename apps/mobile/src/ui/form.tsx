@@ -30,6 +30,8 @@ export function useSavingForm<Values extends FieldValues, Parsed>({
   initial,
   save,
 }: FormOptions<Values, Parsed>) {
+  // `useForm` changes one object in place, so the compiler would keep its first `isSaving` and `isEdited` for good.
+  'use no memo';
   const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues: initial });
   const [failure, setFailure] = useState<string>();
 

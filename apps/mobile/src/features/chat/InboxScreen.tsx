@@ -1,10 +1,10 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useFormat, useList } from '@/data';
+import { useClock, useList } from '@/data';
 import { Badge, Empty, ListDetail, ListRow, PagedList, Picture, Screen, Text, useOpenRow } from '@/ui';
 import { ThreadScreen } from './ThreadScreen';
 
 export function InboxScreen() {
-  const { age } = useFormat();
+  const { age } = useClock();
   const conversations = useList('chat.conversations', {});
   const { open, openId } = useOpenRow((id) => `/chat/${id}`);
   return (

@@ -1,5 +1,5 @@
 import { plainTextOf, type Message } from '@retail-merchant/core/chat';
-import { useFormat } from '@/data';
+import { useClock } from '@/data';
 import { openSms, openWhatsApp } from '@/device/links';
 import { Chip, Row, Text, toastFailure } from '@/ui';
 
@@ -13,7 +13,7 @@ function describe({ outcome, carrier, failure }: Message): string | null {
 
 /** What became of a message. With a phone number, one tap sends it from this phone instead. */
 export function Outcome({ message, phone }: { message: Message; phone?: string | null | undefined }) {
-  const { age } = useFormat();
+  const { age } = useClock();
   const isLost = message.outcome === 'failed' || message.outcome === 'unreachable';
   return (
     <>

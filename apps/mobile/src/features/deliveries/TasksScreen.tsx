@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import Truck from 'lucide-react-native/icons/truck';
-import { useFormat, useList } from '@/data';
+import { useClock, useFormat, useList } from '@/data';
 import { callNumber, openInMaps } from '@/device/links';
 import {
   Column,
@@ -25,7 +25,6 @@ import { describeWindow, StatusPill } from './parts';
 import { Steps } from './Steps';
 
 const isToDo = ({ status }: Delivery) => stepsBetween(status, 'delivered') !== null;
-const isOverdue = (task: Delivery) => isToDo(task) && Date.parse(task.windowEnd) < Date.now();
 
 /** A driver's whole app. */
 export function TasksScreen({ isHome }: { isHome?: boolean }) {
@@ -54,7 +53,7 @@ export function TasksScreen({ isHome }: { isHome?: boolean }) {
 }
 
 function Task({ task }: { task: Delivery }) {
-  const format = useFormat();
+  const [format, { hasPassed }] = [useFormat(), useClock()];
   const { id, orderNumber, customerName, customerPhone, address, note, items, collectCents } = task;
   return (
     <Column pad={2}>
@@ -62,7 +61,7 @@ function Task({ task }: { task: Delivery }) {
         <Tappable onPress={() => router.push(`/delivery/${id}`)}>
           <Row justify="space-between" gap={2} wrap>
             <Text type="label">{describeWindow(task, format)}</Text>
-            {isOverdue(task) && <Pill tone="warning" label="Overdue" />}
+            {isToDo(task) && hasPassed(task.windowEnd) && <Pill tone="warning" label="Overdue" />}
             <StatusPill status={task.status} />
           </Row>
           <Text type="title">{address}</Text>

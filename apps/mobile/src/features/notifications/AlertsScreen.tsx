@@ -1,10 +1,10 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useCommand, useFormat, useList } from '@/data';
+import { useClock, useCommand, useList } from '@/data';
 import { Button, Empty, ListRow, PagedList, Pill, Screen, toastFailure } from '@/ui';
 import { KINDS, openNotification } from './kinds';
 
 export function AlertsScreen() {
-  const format = useFormat();
+  const { age } = useClock();
   const alerts = useList('notifications.list', {});
   const markRead = useCommand('notifications.markRead');
   const newest = alerts.data?.[0];
@@ -32,7 +32,7 @@ export function AlertsScreen() {
           <ListRow
             icon={KINDS[alert.kind].icon}
             title={alert.title}
-            subtitle={`${alert.body} · ${format.age(alert.createdAt)}`}
+            subtitle={`${alert.body} · ${age(alert.createdAt)}`}
             trailing={!alert.read && <Pill label="New" tone="accent" />}
             onPress={() => openNotification(alert)}
           />

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState } from 'react';
-import { oldestShownAt, useDevice, useFormat, useIsOnline, useUnsent } from '@/data';
+import { oldestShownAt, useClock, useDevice, useIsOnline, useUnsent } from '@/data';
 import { Notice, Tappable, useIsSettled } from '@/ui';
 
 const AGE_TICK_MS = 5000;
 
 function useDataAge() {
-  const { age } = useFormat();
+  const { age } = useClock();
   const [fetchedAt, setFetchedAt] = useState(oldestShownAt);
   useEffect(() => {
     const timer = setInterval(() => setFetchedAt(oldestShownAt()), AGE_TICK_MS);

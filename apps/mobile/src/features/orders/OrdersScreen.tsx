@@ -6,7 +6,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState } from 'react';
-import { callServer, useCan, useFormat, useList } from '@/data';
+import { callServer, useCan, useClock, useFormat, useList } from '@/data';
 import { KeyboardScanner } from '@/device/KeyboardScanner';
 import {
   Button,
@@ -81,7 +81,7 @@ export function OrdersScreen() {
 }
 
 function OrderRow({ order, ...row }: { order: Order; selected?: boolean; onPress(): void }) {
-  const format = useFormat();
+  const [format, { age }] = [useFormat(), useClock()];
   const items = countOf(
     sumOf(order.lines, (line) => line.qty),
     'item',
@@ -90,7 +90,7 @@ function OrderRow({ order, ...row }: { order: Order; selected?: boolean; onPress
     <ListRow
       {...row}
       title={`#${order.number} · ${order.customerName ?? 'Walk-in'}`}
-      subtitle={`${format.age(order.createdAt)} · ${items} · ${order.channel === 'online' ? 'Online' : 'In store'}`}
+      subtitle={`${age(order.createdAt)} · ${items} · ${order.channel === 'online' ? 'Online' : 'In store'}`}
       value={format.money(order.totalCents)}
       trailing={<Pill {...paymentPill(order)} />}
     />

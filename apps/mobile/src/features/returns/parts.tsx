@@ -1,7 +1,7 @@
 import { sumOf } from '@retail-merchant/core/collections';
 import type { Return, ReturnStatus } from '@retail-merchant/core/returns';
 import { countOf } from '@retail-merchant/core/text';
-import { useFormat } from '@/data';
+import { useClock, useFormat } from '@/data';
 import { ListRow, Pill, type PillProps } from '@/ui';
 
 export const STATUS_PILLS: Record<ReturnStatus, PillProps> = {
@@ -21,7 +21,7 @@ export function ReturnRow({
   selected?: boolean;
   onPress?: (() => void) | undefined;
 }) {
-  const { age, money } = useFormat();
+  const [{ money }, { age }] = [useFormat(), useClock()];
   const subtitle = `${age(createdAt)} · ${countOf(
     sumOf(lines, (line) => line.qty),
     'item',

@@ -1,13 +1,13 @@
 import { variantName } from '@retail-merchant/core/stock';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCan, useDeviceCatalog, useFormat } from '@/data';
+import { useCan, useClock, useDeviceCatalog, useFormat } from '@/data';
 import { Column, IconButton, ListRow, Row, Section, Sheet, toastFailure } from '@/ui';
 import { usePricing } from '../usePricing';
 import { followPrices, useExtras } from './cart';
 import { discardParked, resume, useParked, type Parked } from './parked';
 
 export function ParkedSheet({ onClose }: { onClose(): void }) {
-  const { money, age } = useFormat();
+  const [{ money }, { age }] = [useFormat(), useClock()];
   const [can, catalog, price] = [useCan(), useDeviceCatalog(), usePricing()];
   const all = useParked();
 
