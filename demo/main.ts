@@ -34,7 +34,7 @@ async function main() {
     BACKUPS_KEPT: '0',
   });
   if (!existsSync(settings.DATA_DIR)) {
-    console.log('Living through three months in the shop. This takes about half a minute.');
+    console.log('Living through three months in the shop. This takes about a minute.');
     const unfinished = `${settings.DATA_DIR}-unfinished`;
     await rm(unfinished, { recursive: true, force: true });
     await makeHistory({ ...settings, DATA_DIR: unfinished });

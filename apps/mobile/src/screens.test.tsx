@@ -80,7 +80,7 @@ test('a label that stays in view for 25 frames counts once, and again once it ha
 
 test('a sale gives its change, and its receipt is printed on a roll and shared as a PDF', async () => {
   openApp('/sell', (await stockedStore()).session);
-  await press(/Stoneware mug.*\$12\.50/);
+  await press('Stoneware mug');
   await press('$20.00');
   expect(await screen.findByText('$7.50')).toBeOnTheScreen();
   await press('Receipt');

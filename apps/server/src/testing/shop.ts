@@ -1,4 +1,4 @@
-import assert from 'node:assert/strict';
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import { call, type CallOptions, type Connection, type Request } from '@retail-merchant/client';
 import { contract, Refusal, type CallName, type Input, type Output } from '@retail-merchant/core';

@@ -31,7 +31,7 @@ interface ComparedProps {
 /** A figure, with its change from the span before. */
 export function Compared({ label, now, before, show, lessIsBetter = false }: ComparedProps) {
   const { percent } = useFormat();
-  const change = changeFrom(before, now);
+  const change = Math.round(100 * (changeFrom(before, now) ?? 0)) / 100;
   return (
     <Row accessible aria-label={`${label}: ${show(now)}`} role="group" justify="space-between" gap={3}>
       <Text ink="muted">{label}</Text>
