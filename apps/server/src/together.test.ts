@@ -1,7 +1,9 @@
 // Features that are each tested alone, used on the same orders.
 import { expect, test } from 'vitest';
 import { localDate } from '@retail-merchant/core/time';
-import { openShop, runningPromotion, useServer } from './testing/index';
+import { PLAN } from './testing/access/samples';
+import { importFile, productsOf } from './testing/importing';
+import { openShop, refusalOf, runningPromotion, useServer } from './testing/index';
 
 const server = useServer();
 
@@ -97,4 +99,30 @@ test('a purchase order says which of its products were deleted, and still receiv
   await shop.call('products.archive', { ids: [mug.productId] });
   expect((await shop.call('purchases.receive', { id, lines: one(mug) })).lines).toMatchObject([{ deleted: true }]);
   expect(await shop.stockOf(mug)).toBe(11);
+});
+
+test('a customer who returns at the counter is not told to bring it in', async () => {
+  const shop = await openShop(server);
+  const mug = await shop.addItem('MUG');
+  const { id } = await shop.sell([[mug, 1]], { newCustomer: { name: 'Ana', phone: '+13125550142' } });
+  await shop.call('returns.create', { orderId: id, lines: one(mug), reason: 'Faulty', finish: true });
+  const { items } = await shop.channel.call('shopper.updates', { storeId: shop.store.id });
+  expect(items.slice(1).map(({ text }) => text)).toEqual([
+    'Your return for order #1 has reached us.',
+    'Your return for order #1 is refunded: $10.00.',
+  ]);
+});
+
+test('a Loyverse item that was given no cost has no margin', async () => {
+  const shop = await openShop(server);
+  await importFile(shop, 'Handle,SKU,Name,Cost,Track stock,Price [Hut]\ntea,1,Tea,0.00,N,4.00');
+  await shop.sell([[(await productsOf(shop))[0].variants[0], 1]]);
+  expect(await shop.call('reports.sales', today(shop))).toMatchObject({ revenueCents: 400, margin: null });
+});
+
+test('a voided sale cannot be sent out for delivery', async () => {
+  const shop = await openShop(server);
+  const { id } = await shop.sell([[await shop.addItem('MUG'), 1]]);
+  await shop.call('orders.void', { id });
+  expect((await refusalOf(shop.call('deliveries.create', { ...PLAN, orderId: id }))).code).toBe('ORDER_VOIDED');
 });

@@ -27,7 +27,7 @@ export function Picture({ name, source, size = 'small' }: PictureProps) {
         />
       ) : (
         <Text type={size === 'small' ? 'strong' : 'display'} allowFontScaling={false}>
-          {letters[0]?.toUpperCase()}
+          {(/[\p{L}\p{N}]/u.exec(name) ?? letters)[0]?.toUpperCase()}
         </Text>
       )}
     </View>

@@ -83,7 +83,9 @@ export function RankChart({ rows }: { rows: (Point & { figure: string; note?: st
   return rows.map(({ label, value, figure, note }, at) => (
     <Column key={at} gap={1}>
       <Row justify="space-between" gap={3}>
-        <Text numberOfLines={2}>{label}</Text>
+        <Column grow>
+          <Text numberOfLines={2}>{label}</Text>
+        </Column>
         <Text type="strong" figure>
           {figure}
         </Text>

@@ -11,7 +11,10 @@ export function OrderDeliveries({ order }: { order: Order }) {
   const deliveries = useList('deliveries.forOrder', { orderId: order.id }).data;
   const [isPlanning, setPlanning] = useState(false);
   const mayPlan =
-    useCan()('deliveries') && order.status !== 'canceled' && deliveries?.every(({ status }) => status === 'canceled');
+    useCan()('deliveries') &&
+    order.status !== 'canceled' &&
+    !order.voidedAt &&
+    deliveries?.every(({ status }) => status === 'canceled');
   return (
     <>
       {!!deliveries?.length && (

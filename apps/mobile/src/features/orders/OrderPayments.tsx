@@ -4,7 +4,7 @@ import { ask, ListRow, Section, Text, toast, toastFailure } from '@/ui';
 import { TENDER_CHOICES } from '../payments';
 
 function titleOf({ tender, exchanged, memberName }: Payment) {
-  if (exchanged) return 'Exchanged goods';
+  if (exchanged) return `Exchanged goods (${tender})`;
   return memberName === null ? 'Paid online' : TENDER_NAMES[tender];
 }
 

@@ -1,10 +1,12 @@
+import { sumOf } from '@retail-merchant/core/collections';
+import { isCustom } from '@retail-merchant/core/orders';
 import type { Ranking, SalesReport, SalesTable } from '@retail-merchant/core/reports';
 import { countOf } from '@retail-merchant/core/text';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactNode } from 'react';
 import { offerCsv, useAnswer, useFormat } from '@/data';
-import { Choices, Column, Empty, ExportButton, Figure, ListRow, Loaded, Page, Rule, Section } from '@/ui';
+import { Choices, Column, Empty, ExportButton, Figure, ListRow, Loaded, Page, Rule, Section, Text } from '@/ui';
 import { Compared, describeMargin, describePeriod, Trend, usePeriod } from './parts';
 import { SalesSplits } from './SalesSplits';
 
@@ -48,7 +50,7 @@ export function SalesReportPage() {
                     <ListRow
                       key={variantId}
                       title={name}
-                      subtitle={`${sku} · ${other}`}
+                      subtitle={isCustom(variantId) ? other : `${sku} · ${other}`}
                       value={ranked}
                       onPress={() => router.push(`/product/${productId}/report`)}
                     />
@@ -72,12 +74,21 @@ function Summary({ report, action }: { report: SalesReport; action: ReactNode })
     before: previous[key],
     show: format.money,
   });
+  const keptCents = sumOf(report.byTender, (row) => row.netCents);
   const before = days.length === 1 ? 'the day' : `the ${countOf(days.length, 'day')}`;
   return (
     <Section title={`${describePeriod(report, format)}, against ${before} before`} action={action}>
       <Compared label="Revenue" {...amount('revenueCents')} />
       <Compared label="Refunds" {...amount('refundsCents')} lessIsBetter />
       <Compared label="Net" {...amount('netCents')} />
+      {keptCents !== report.netCents && (
+        <Column gap={1}>
+          <Figure label="Money taken, less refunds" value={format.money(keptCents)} />
+          <Text type="caption" ink="muted">
+            It differs from Net where an order was paid ahead, late or never.
+          </Text>
+        </Column>
+      )}
       <Rule />
       <Compared label="Orders" now={report.orderCount} before={previous.orderCount} show={format.count} />
       <Compared label="Average order" {...amount('averageOrderValueCents')} />

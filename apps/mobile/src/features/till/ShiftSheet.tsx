@@ -63,6 +63,10 @@ export function ShiftSheet({ shift, onClose }: { shift: ClosedShift; onClose(): 
   return (
     <Sheet title={`Shift ${shift.number}`} onClose={onClose}>
       <Notice tone={tone}>{`The drawer is ${shift.differenceCents === 0 ? 'exact' : label}.`}</Notice>
+      <Notice tone="neutral">
+        {lateCents !== 0 &&
+          `${money(-lateCents)} of the difference is a late entry, which evens out an earlier shift’s count.`}
+      </Notice>
       <Column gap={2}>
         <Figure label="Float" value={money(shift.floatCents)} />
         <Figure label="Cash sales" value={money(takenCents)} />

@@ -80,8 +80,9 @@ async function requireDriver({ db, store }: StoreReading, memberId: string | nul
 export const createDelivery = handle('deliveries.create', {
   recall,
   async run(tx, plan) {
-    const { number, status } = await loadOrder(tx, plan.orderId);
+    const { number, status, voidedAt } = await loadOrder(tx, plan.orderId);
     if (status === 'canceled') throw conflict('ORDER_CANCELED', `Order #${number} is canceled.`);
+    if (voidedAt) throw conflict('ORDER_VOIDED', `Order #${number} is voided.`);
     const driverMemberId = await requireDriver(tx, plan.driverMemberId);
     if (await liveDeliveries(tx).where('orderId', '=', plan.orderId).executeTakeFirst()) {
       throw conflict(

@@ -57,12 +57,12 @@ async function returnableLines(tx: StoreWriting, order: OrderRecord, request: Re
   });
 }
 
-export async function requestReturn(tx: StoreWriting, order: OrderRecord, request: ReturnRequest): Promise<ReturnRow> {
+async function insertReturn(tx: StoreWriting, order: OrderRecord, request: ReturnRequest, status: ReturnStatus) {
   const { reason, photoIds = [], exchangeOrderId = null } = request;
   requireWithinWindow(tx, order);
   await claimPhotos(tx, 'return', photoIds);
   const lines = await returnableLines(tx, order, request);
-  const requested: ReturnRow = {
+  const made: ReturnRow = {
     storeId: tx.store.id,
     id: newId(),
     orderId: order.id,
@@ -71,7 +71,7 @@ export async function requestReturn(tx: StoreWriting, order: OrderRecord, reques
     photoIds: toJson(photoIds),
     // Short enough to type, and of no use without a member's sign-in.
     qrToken: `R${randomBytes(8).toString('hex').toUpperCase()}`,
-    status: 'requested',
+    status,
     ...settleReturn(order, lines),
     refundId: null,
     exchangeOrderId,
@@ -80,8 +80,12 @@ export async function requestReturn(tx: StoreWriting, order: OrderRecord, reques
     createdOn: localDate(tx.now, tx.store.timezone),
     receivedAt: null,
   };
-  await insertRows(tx.db, 'returns', [requested]);
-  return tell(tx, requested);
+  await insertRows(tx.db, 'returns', [made]);
+  return made;
+}
+
+export async function requestReturn(tx: StoreWriting, order: OrderRecord, request: ReturnRequest) {
+  return tell(tx, await insertReturn(tx, order, request, 'requested'));
 }
 
 async function tell(tx: StoreWriting, moved: ReturnRow) {
@@ -156,7 +160,7 @@ export async function receiveReturn(
   if (!refund) await moveReturn(tx, received, { status: 'refunded' });
 }
 
-/** At the counter, where one person asks, approves and receives. */
+/** At the counter, where one person asks, approves and receives, and the customer needs no code to bring it with. */
 export async function returnAtOnce(
   tx: StoreWriting,
   order: OrderRecord,
@@ -164,7 +168,7 @@ export async function returnAtOnce(
   spend?: RefundTerms['spend'],
 ) {
   requireAccess(tx.member, 'refunds');
-  const approved = await moveReturn(tx, await requestReturn(tx, order, request), { status: 'approved' });
+  const approved = await insertReturn(tx, order, request, 'approved');
   await receiveReturn(tx, approved, damagedVariantIds, spend);
   return approved;
 }

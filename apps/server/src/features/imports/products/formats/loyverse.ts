@@ -27,6 +27,8 @@ export const loyverse: Format = {
     for (const row of rows) {
       const { component, sku, price, byWeight } = row.cells;
       if (component && !sku && !price) skip(row, 'This row only lists a part of the item above it.');
+      // It writes 0 where no cost was given, which would make the whole price a margin.
+      if (Number(row.cells.cost) === 0) row.cells.cost = '';
       if (byWeight === 'Y') row.notes.push('Loyverse sold it by weight. Here it sells in whole units.');
     }
   },
