@@ -20,7 +20,7 @@ async function ringUp(page, ...names) {
 
 /** The amount stands in one row with its label. */
 const expectFigure = (within, label, cents) =>
-  expect(shown(within, label).last().locator('..')).toContainText(dollars(cents));
+  expect(shown(within, label).last().locator('xpath=ancestor::*[contains(., "$")][1]')).toContainText(dollars(cents));
 
 /** Taps a print button, and gives the page that went to the printer. */
 async function printed(page, name) {
