@@ -1,9 +1,11 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
+import { getPermissionsAsync } from 'expo-notifications';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { useSession } from '@/data';
+import { confirm } from '@/ui';
 import { openApp, serverUrl, stockedStore } from './testing/app';
 
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
@@ -111,4 +113,32 @@ test('with the camera denied there is a field for the code, and a link to Settin
   fireEvent.changeText(screen.getByLabelText('Code'), 'MUG-1');
   await press('Use this code');
   expect(await screen.findByText('How many came in')).toBeOnTheScreen();
+});
+
+test('a toast is drawn inside an open sheet, which would hide it otherwise, and says why printing failed', async () => {
+  openApp('/sell', (await stockedStore()).session);
+  await press('Stoneware mug');
+  await press('Cash');
+  await press('Receipt');
+  printAsync.mockRejectedValueOnce(new Error('The printer is out of paper'));
+  await press('Print 80 mm');
+  expect(await within(screen.UNSAFE_getByType(Modal)).findByText('The printer is out of paper')).toBeOnTheScreen();
+});
+
+test('a question can be asked while a sheet is open', async () => {
+  openApp('/sign-up');
+  await press(/^Server: /);
+  const answer = confirm({ title: 'Go on?', yes: 'Go on' });
+  await screen.findByText('Go on?');
+  // iOS would refuse to present a second sheet beside the first.
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+  await press('Go on');
+  expect(await answer).toBe(true);
+  expect(await screen.findByLabelText('Server address')).toBeOnTheScreen();
+});
+
+test('a permission that Android calls denied before it was ever asked for can be asked for', async () => {
+  getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', canAskAgain: true });
+  openApp('/', (await stockedStore()).session);
+  expect(await screen.findByText('Turn on notifications')).toBeOnTheScreen();
 });

@@ -26,3 +26,6 @@ export function useClock() {
     },
   };
 }
+
+/** The store's date, drawn again when it changes. */
+export const useToday = () => useSyncExternalStore(onTick, useFormat().today);

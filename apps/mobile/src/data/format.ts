@@ -20,6 +20,7 @@ const formatsFor = memoize((currency: string) =>
       time,
       /** A calendar date, such as a report's. */
       day: (calendarDate: string) => days.format(new Date(calendarDate)),
+      /** As of this call. What stays on screen takes it from `useToday`. */
       today: () => localDate(new Date().toISOString(), timeZone),
       /** To and from what the store's own clock shows, for date and time fields. */
       clock: (instant = new Date().toISOString()) => wallClock(instant, timeZone),

@@ -1,6 +1,7 @@
 import { connectLive } from '@retail-merchant/client';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { refresh } from './cache';
+import { useToday } from './clock';
 import { useServerUrl, useSession } from './session';
 
 const POLL_MS = 5000;
@@ -10,6 +11,14 @@ export function useLiveUpdates() {
   const serverUrl = useServerUrl();
   const { account, storeId } = useSession();
   const token = account?.token;
+
+  // No event says that "today" has moved on, and a till stays open overnight.
+  const today = useToday();
+  const shownDay = useRef(today);
+  useEffect(() => {
+    if (shownDay.current !== today) refresh('everything');
+    shownDay.current = today;
+  }, [today]);
 
   useEffect(() => {
     if (!token || !storeId) return;

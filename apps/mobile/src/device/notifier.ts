@@ -6,13 +6,20 @@ import type { AlertTarget, Notifier } from './notifier-types';
 // Loaded at first use, because in Expo Go on Android merely importing it complains about push.
 const load = () => import('expo-notifications');
 
+/** Android's, which app.json names for pushed alerts too. */
+const CHANNEL = 'default';
+
 export const notifier: Notifier = {
-  permission: async () => (await (await load()).getPermissionsAsync()).status,
+  async permission() {
+    const { status, canAskAgain } = await (await load()).getPermissionsAsync();
+    // From Android 13 on, a permission that was never asked for is reported as denied.
+    return status !== 'granted' && canAskAgain ? 'undetermined' : status;
+  },
 
   async ask() {
     const notifications = await load();
     // Android asks only once the app has a channel.
-    await notifications.setNotificationChannelAsync('default', {
+    await notifications.setNotificationChannelAsync(CHANNEL, {
       name: 'Alerts',
       importance: notifications.AndroidImportance.HIGH,
     });
@@ -20,7 +27,8 @@ export const notifier: Notifier = {
   },
 
   async show({ title, body, target }) {
-    await (await load()).scheduleNotificationAsync({ content: { title, body, data: { ...target } }, trigger: null });
+    const trigger = Platform.OS === 'android' ? { channelId: CHANNEL } : null;
+    await (await load()).scheduleNotificationAsync({ content: { title, body, data: { ...target } }, trigger });
   },
 
   onTap(open) {

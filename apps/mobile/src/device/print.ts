@@ -11,7 +11,10 @@ const sizeOf = (paper?: Paper) =>
   paper && { width: Math.round(paper.widthMm * POINTS_PER_MM), height: Math.round(paper.heightMm * POINTS_PER_MM) };
 
 /** Closing the print sheet rejects on iOS, and is no failure. */
-export const printHtml = (html: string, paper?: Paper) => printAsync({ html, ...sizeOf(paper) }).catch(() => undefined);
+export const printHtml = (html: string, paper?: Paper) =>
+  printAsync({ html, ...sizeOf(paper) }).catch((error: Error & { code?: string }) => {
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
 
 export async function sharePdf(html: string, paper: Paper) {
   const { uri } = await printToFileAsync({ html, ...sizeOf(paper) });

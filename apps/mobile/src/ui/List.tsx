@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Loaded, Loading, type Loadable } from './states';
 
 interface ListProps<Item> {
@@ -11,6 +12,9 @@ interface ListProps<Item> {
   columns?: number;
   onEndReached?: () => void;
 }
+
+/** An iPhone's number pad has no key that closes it. */
+const KEYBOARD_DISMISS = Platform.select({ ios: 'on-drag' as const });
 
 /** Draws only the rows in view, however many there are. */
 export function List<Item>({
@@ -35,6 +39,7 @@ export function List<Item>({
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS}
       // New rows arrive at the top, and should be seen arriving.
       maintainVisibleContentPosition={{ disabled: true }}
     />

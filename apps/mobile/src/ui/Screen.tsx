@@ -91,7 +91,9 @@ export function Backdrop({ children }: { children: ReactNode }) {
 }
 
 function Ground({ children }: { children: ReactNode }) {
-  return <View style={useStyles().screen}>{children}</View>;
+  // A phone that is held sideways has its notch or its buttons at a side.
+  const { left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
+  return <View style={[useStyles().screen, { paddingLeft, paddingRight }]}>{children}</View>;
 }
 
 /** Hides whatever is beneath it. */

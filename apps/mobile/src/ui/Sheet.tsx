@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePresentation } from '@/device/open-sheets';
 import { IconButton } from './Button';
 import { Column } from './layout';
 import { Text } from './Text';
@@ -16,10 +17,20 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** What has to be seen whichever sheet is open, and so is drawn inside the one in front. */
+export const InFront = createContext<ReactNode>(null);
+
+/** Left out, a sheet would turn an iPhone that is held sideways upright. */
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
+
 /** Rises from the bottom of a phone, and stands in the middle of a wide screen. It is open while it is rendered. */
 export function Sheet(props: SheetProps) {
+  const { isDue, isInFront } = usePresentation();
+  const inFront = use(InFront);
+  if (!isDue) return null;
   return (
     <Modal
+      supportedOrientations={[...ORIENTATIONS]}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -28,8 +39,19 @@ export function Sheet(props: SheetProps) {
     >
       <OnBand value={false}>
         <Panel {...props} />
+        {isInFront && inFront}
       </OnBand>
     </Modal>
+  );
+}
+
+/** The same, laid over its parent. It needs no presenting, so iOS can show it while a sheet is up. */
+export function SheetInPlace(props: SheetProps) {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <View aria-modal aria-label={props.title} onAccessibilityEscape={props.onClose} style={StyleSheet.absoluteFill}>
+      <Panel {...props} />
+    </View>
   );
 }
 

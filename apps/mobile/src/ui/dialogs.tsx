@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { Button, type ButtonKind } from './Button';
-import { Sheet } from './Sheet';
+import { Sheet, SheetInPlace } from './Sheet';
 import { Text } from './Text';
 
 interface Question<Answer> {
@@ -18,10 +19,7 @@ interface Asked extends Question<unknown> {
 
 const useAsked = create<Asked[]>(() => []);
 
-/**
- * Resolves to the chosen answer, or to undefined if the question is closed. `Alert.alert` does nothing on the web.
- * iOS shows one sheet at a time, so close any other first.
- */
+/** Resolves to the chosen answer, or to undefined if the question is closed. `Alert.alert` does nothing on the web. */
 export function ask<const Answer>(question: Question<Answer>): Promise<Answer | undefined> {
   return new Promise((resolve) => {
     const asked: Asked = {
@@ -49,6 +47,8 @@ export async function confirm({ yes, no = 'Cancel', danger, ...question }: Confi
   return (await ask({ ...question, answers })) === true;
 }
 
+const QuestionSheet = Platform.OS === 'ios' ? SheetInPlace : Sheet;
+
 export function DialogHost() {
   const asked = useAsked((all) => all[0]);
   if (!asked) return null;
@@ -56,9 +56,9 @@ export function DialogHost() {
     <Button key={at} label={label} kind={kind} onPress={() => asked.settle(value)} />
   ));
   return (
-    <Sheet title={asked.title} onClose={() => asked.settle(undefined)} footer={buttons}>
+    <QuestionSheet title={asked.title} onClose={() => asked.settle(undefined)} footer={buttons}>
       {asked.message !== undefined && <Text ink="muted">{asked.message}</Text>}
       {asked.detail}
-    </Sheet>
+    </QuestionSheet>
   );
 }

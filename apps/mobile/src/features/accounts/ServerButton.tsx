@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { chooseServer, useServerUrl } from '@/data';
 import { CAN_CHANGE_SERVER } from '@/device/server-address';
-import { Button, FormText, Sheet, useSavingForm, VERBATIM } from '@/ui';
+import { Button, FormSheet, FormText, useSavingForm, VERBATIM } from '@/ui';
 
 export function ServerButton() {
   const serverUrl = useServerUrl();
@@ -36,7 +36,7 @@ function urlOf(typed: string): string {
 const schema = z.object({ address: z.string().trim().min(1, 'Enter the server’s address.').transform(urlOf) });
 
 function ServerSheet({ current, onClose }: { current: string; onClose(): void }) {
-  const { control, submit, isSaving } = useSavingForm({
+  const form = useSavingForm({
     schema,
     initial: { address: current },
     async save({ address }) {
@@ -46,16 +46,16 @@ function ServerSheet({ current, onClose }: { current: string; onClose(): void })
     },
   });
   return (
-    <Sheet title="Server" onClose={onClose} footer={<Button label="Connect" busy={isSaving} onPress={submit} />}>
+    <FormSheet title="Server" action="Connect" of={form} onClose={onClose}>
       <FormText
-        control={control}
+        control={form.control}
         name="address"
         label="Server address"
         hint="Such as shop.example.com, or 192.168.1.20:4000 on your own network."
         inputMode="url"
         {...VERBATIM}
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

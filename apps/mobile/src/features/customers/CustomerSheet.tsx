@@ -1,7 +1,7 @@
 import { contract } from '@retail-merchant/core';
 import type { Customer, CustomerDetails } from '@retail-merchant/core/customers';
 import { useCommand, useIsOnline } from '@/data';
-import { Button, FormText, Notice, Sheet, useSavingForm, VERBATIM } from '@/ui';
+import { FormSheet, FormText, useSavingForm, VERBATIM } from '@/ui';
 
 interface CustomerSheetProps {
   /** With an id it is edited. Without, these are what was typed so far. */
@@ -19,22 +19,17 @@ export function CustomerSheet({
   onClose,
 }: CustomerSheetProps) {
   const save = useCommand('customers.save');
-  const { control, submit, isSaving, failure } = useSavingForm({
+  const form = useSavingForm({
     schema: contract['customers.save'].input,
     initial: { id, name: name ?? '', phone: phone ?? '', email: email ?? '' },
     save: async (details) =>
       onUnsaved && !useIsOnline.getState() ? onUnsaved(details) : onSaved(await save.run(details)),
   });
   return (
-    <Sheet
-      title={id ? 'Edit customer' : 'New customer'}
-      onClose={onClose}
-      footer={<Button label="Save customer" busy={isSaving} onPress={submit} />}
-    >
-      <FormText control={control} name="name" label="Name" autoCapitalize="words" />
-      <FormText control={control} name="phone" label="Phone" inputMode="tel" />
-      <FormText control={control} name="email" label="Email" inputMode="email" {...VERBATIM} />
-      <Notice>{failure}</Notice>
-    </Sheet>
+    <FormSheet title={id ? 'Edit customer' : 'New customer'} action="Save customer" of={form} onClose={onClose}>
+      <FormText control={form.control} name="name" label="Name" autoCapitalize="words" />
+      <FormText control={form.control} name="phone" label="Phone" inputMode="tel" />
+      <FormText control={form.control} name="email" label="Email" inputMode="email" {...VERBATIM} />
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { DELIVERY_STATUS_NAMES, LIVE_DELIVERY_STATUSES, type Delivery } from '@r
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
-import { useAnswer, useCan, useCommand, useFormat, useMembership } from '@/data';
+import { useAnswer, useCan, useCommand, useFormat, useMembership, useToday } from '@/data';
 import {
   Button,
   Column,
@@ -58,7 +58,7 @@ export function DeliveryScreen({ id }: { id: string }) {
 }
 
 function Details({ delivery }: { delivery: Delivery }) {
-  const format = useFormat();
+  const [format, today] = [useFormat(), useToday()];
   const steps = delivery.events.map(({ status, at, note, implied, memberName }) => ({
     title: DELIVERY_STATUS_NAMES[status],
     detail: implied ? 'Implied by a later step' : [format.dateTime(at), memberName, note].filter(Boolean).join(' · '),
@@ -71,7 +71,7 @@ function Details({ delivery }: { delivery: Delivery }) {
           <Text type="title">{delivery.customerName ?? 'Walk-in customer'}</Text>
           <StatusPill status={delivery.status} />
         </Row>
-        <Text ink="muted">{`${describeWindow(delivery, format)} · ${delivery.driverName ?? 'No driver yet'}`}</Text>
+        <Text ink="muted">{`${describeWindow(delivery, format, today)} · ${delivery.driverName ?? 'No driver yet'}`}</Text>
       </Column>
       <Notice tone="neutral">{delivery.note}</Notice>
       <Section title="Timeline">

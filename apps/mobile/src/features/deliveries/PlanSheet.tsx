@@ -3,7 +3,7 @@ import { deliveryPlan, type Delivery } from '@retail-merchant/core/deliveries';
 import { addDays, addMilliseconds, HOUR_MS } from '@retail-merchant/core/time';
 import { z } from 'zod';
 import { useCommand, useFormat, useList, type Format } from '@/data';
-import { Button, FormChoices, FormDate, FormText, Halves, Notice, Sheet, useSavingForm } from '@/ui';
+import { FormChoices, FormDate, FormSheet, FormText, Halves, useSavingForm } from '@/ui';
 
 /** The next whole hour, and two hours on. Late in the evening, tomorrow morning. */
 function nextWindow({ clock, today, instantAt }: Format) {
@@ -28,7 +28,7 @@ export function PlanSheet({ subject, onClose }: PlanSheetProps) {
       ? { start: format.clock(delivery.windowStart), end: format.clock(delivery.windowEnd) }
       : nextWindow(format);
 
-  const { control, submit, isSaving, failure } = useSavingForm({
+  const form = useSavingForm({
     schema: z.object({
       address: deliveryPlan.shape.address,
       note: z.string(),
@@ -58,25 +58,20 @@ export function PlanSheet({ subject, onClose }: PlanSheetProps) {
     },
   });
   return (
-    <Sheet
-      title={delivery ? 'Change delivery' : 'New delivery'}
-      onClose={onClose}
-      footer={<Button label="Save delivery" busy={isSaving} onPress={submit} />}
-    >
-      <FormText control={control} name="address" label="Address" />
-      <FormDate control={control} name="date" label="Day" />
+    <FormSheet title={delivery ? 'Change delivery' : 'New delivery'} action="Save delivery" of={form} onClose={onClose}>
+      <FormText control={form.control} name="address" label="Address" />
+      <FormDate control={form.control} name="date" label="Day" />
       <Halves>
-        <FormDate control={control} name="windowStart" label="From" parts={['time']} />
-        <FormDate control={control} name="windowEnd" label="To" parts={['time']} />
+        <FormDate control={form.control} name="windowStart" label="From" parts={['time']} />
+        <FormDate control={form.control} name="windowEnd" label="To" parts={['time']} />
       </Halves>
       <FormChoices
-        control={control}
+        control={form.control}
         name="driverMemberId"
         label="Driver"
         choices={[{ value: '', label: 'Nobody yet' }, ...drivers.map(({ id, name }) => ({ value: id, label: name }))]}
       />
-      <FormText control={control} name="note" label="Note for the driver" />
-      <Notice>{failure}</Notice>
-    </Sheet>
+      <FormText control={form.control} name="note" label="Note for the driver" />
+    </FormSheet>
   );
 }

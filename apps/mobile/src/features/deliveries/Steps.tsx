@@ -10,10 +10,9 @@ import { useQueuedCommand, useFormat, useWaitingFor } from '@/data';
 import {
   Button,
   Choices,
+  FormSheet,
   FormText,
   Halves,
-  Notice,
-  Sheet,
   Suggestions,
   toastFailure,
   useIsSettled,
@@ -66,23 +65,19 @@ export function Steps({ delivery }: { delivery: Delivery }) {
 
 function FailureSheet({ delivery: { id, orderNumber }, onClose }: { delivery: Delivery; onClose(): void }) {
   const advance = useQueuedCommand('deliveries.advance');
-  const { form, control, submit, isSaving, failure } = useSavingForm({
+  const saving = useSavingForm({
     schema: z.object({ note: z.string().trim().min(1, 'Say why it could not be delivered.') }),
     initial: { note: '' },
     save: ({ note }) => advance.run({ id, status: 'failed', note }, `Order #${orderNumber}: Failed`).then(onClose),
   });
+  const { form, control } = saving;
   return (
-    <Sheet
-      title="What went wrong?"
-      onClose={onClose}
-      footer={<Button kind="danger" label="Mark as failed" busy={isSaving} onPress={submit} />}
-    >
+    <FormSheet title="What went wrong?" action="Mark as failed" danger of={saving} onClose={onClose}>
       <FormText control={control} name="note" label="Note" />
       <Suggestions
         of={['Nobody home', 'Wrong address', 'Refused']}
         onPick={(note) => form.setValue('note', note, { shouldValidate: true })}
       />
-      <Notice>{failure}</Notice>
-    </Sheet>
+    </FormSheet>
   );
 }

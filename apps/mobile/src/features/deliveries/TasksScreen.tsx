@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import Truck from 'lucide-react-native/icons/truck';
-import { useClock, useFormat, useList } from '@/data';
+import { useClock, useFormat, useList, useToday } from '@/data';
 import { callNumber, openInMaps } from '@/device/links';
 import {
   Column,
@@ -53,14 +53,14 @@ export function TasksScreen({ isHome }: { isHome?: boolean }) {
 }
 
 function Task({ task }: { task: Delivery }) {
-  const [format, { hasPassed }] = [useFormat(), useClock()];
+  const [format, { hasPassed }, today] = [useFormat(), useClock(), useToday()];
   const { id, orderNumber, customerName, customerPhone, address, note, items, collectCents } = task;
   return (
     <Column pad={2}>
       <Section>
         <Tappable onPress={() => router.push(`/delivery/${id}`)}>
           <Row justify="space-between" gap={2} wrap>
-            <Text type="label">{describeWindow(task, format)}</Text>
+            <Text type="label">{describeWindow(task, format, today)}</Text>
             {isToDo(task) && hasPassed(task.windowEnd) && <Pill tone="warning" label="Overdue" />}
             <StatusPill status={task.status} />
           </Row>

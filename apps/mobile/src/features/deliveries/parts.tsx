@@ -1,5 +1,5 @@
 import { DELIVERY_STATUS_NAMES, type Delivery, type DeliveryStatus } from '@retail-merchant/core/deliveries';
-import { useFormat, type Format } from '@/data';
+import { useFormat, useToday, type Format } from '@/data';
 import { ListRow, Pill, type Tone } from '@/ui';
 
 export const TONES: Record<DeliveryStatus, Tone> = {
@@ -15,9 +15,13 @@ export const StatusPill = ({ status }: { status: DeliveryStatus }) => (
   <Pill label={DELIVERY_STATUS_NAMES[status]} tone={TONES[status]} />
 );
 
-export function describeWindow({ windowStart, windowEnd }: Delivery, { clock, today, day, time }: Format): string {
+export function describeWindow(
+  { windowStart, windowEnd }: Delivery,
+  { clock, day, time }: Format,
+  today: string,
+): string {
   const date = clock(windowStart).slice(0, 10);
-  return `${date === today() ? 'Today' : day(date)}, ${time(windowStart)} – ${time(windowEnd)}`;
+  return `${date === today ? 'Today' : day(date)}, ${time(windowStart)} – ${time(windowEnd)}`;
 }
 
 export function DeliveryRow({
@@ -30,6 +34,6 @@ export function DeliveryRow({
   selected?: boolean;
   onPress(): void;
 }) {
-  const subtitle = `${describeWindow(delivery, useFormat())} · ${delivery.driverName ?? 'No driver'}`;
+  const subtitle = `${describeWindow(delivery, useFormat(), useToday())} · ${delivery.driverName ?? 'No driver'}`;
   return <ListRow {...row} title={title} subtitle={subtitle} trailing={<StatusPill status={delivery.status} />} />;
 }

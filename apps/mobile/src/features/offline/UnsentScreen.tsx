@@ -7,6 +7,7 @@ import {
   Button,
   Column,
   Empty,
+  FormSheet,
   FormText,
   Halves,
   List,
@@ -15,7 +16,6 @@ import {
   Row,
   Screen,
   Section,
-  Sheet,
   Text,
   toastFailure,
   useSavingForm,
@@ -82,7 +82,7 @@ function Entry({ entry, isStuck }: { entry: QueueEntry; isStuck: boolean }) {
 function DiscardSheet({ entry, onClose }: { entry: QueueEntry; onClose(): void }) {
   const { queue } = useDevice();
   const discard = useCommand('queue.discard');
-  const { control, submit, isSaving, failure } = useSavingForm({
+  const form = useSavingForm({
     schema: contract['queue.discard'].input.pick({ reason: true }),
     initial: { reason: '' },
     async save({ reason }) {
@@ -91,14 +91,9 @@ function DiscardSheet({ entry, onClose }: { entry: QueueEntry; onClose(): void }
     },
   });
   return (
-    <Sheet
-      title="Discard this?"
-      onClose={onClose}
-      footer={<Button kind="danger" label="Discard for good" busy={isSaving} onPress={submit} />}
-    >
+    <FormSheet title="Discard this?" action="Discard for good" danger of={form} onClose={onClose}>
       <Text ink="muted">{`${entry.label}. It will never be sent. The Owner’s activity log keeps what it was, and why you discarded it.`}</Text>
-      <FormText control={control} name="reason" label="Reason" />
-      <Notice>{failure}</Notice>
-    </Sheet>
+      <FormText control={form.control} name="reason" label="Reason" />
+    </FormSheet>
   );
 }

@@ -7,11 +7,10 @@ import {
   Button,
   Choices,
   FormChoices,
+  FormSheet,
   FormText,
   Halves,
-  Notice,
   Suggestions,
-  Sheet,
   Text,
   toast,
   toastFailure,
@@ -72,7 +71,7 @@ function PaymentSheet({ order, onClose }: OrderSheetProps) {
     useStore().currency,
     contract['orders.recordPayment'].input.shape.amountCents.unwrap(),
   );
-  const { control, submit, isSaving, failure } = useSavingForm({
+  const form = useSavingForm({
     schema: z.object({ tender, amountCents }),
     initial: { tender: 'cash', amountCents: format.amountText(owedCents(order)) },
     async save(payment) {
@@ -85,22 +84,17 @@ function PaymentSheet({ order, onClose }: OrderSheetProps) {
     },
   });
   return (
-    <Sheet
-      title="Record payment"
-      onClose={onClose}
-      footer={<Button label="Save payment" busy={isSaving} onPress={submit} />}
-    >
+    <FormSheet title="Record payment" action="Save payment" of={form} onClose={onClose}>
       <FormText
-        control={control}
+        control={form.control}
         name="amountCents"
         label="Amount"
         hint={`${format.money(owedCents(order))} is owed.`}
         inputMode="decimal"
         selectTextOnFocus
       />
-      <FormChoices control={control} name="tender" label="Paid by" choices={TENDER_CHOICES} />
-      <Notice>{failure}</Notice>
-    </Sheet>
+      <FormChoices control={form.control} name="tender" label="Paid by" choices={TENDER_CHOICES} />
+    </FormSheet>
   );
 }
 
@@ -109,7 +103,7 @@ const COMMON_REASONS = ['Customer asked', 'Out of stock', 'Not collected'];
 function CancelSheet({ order, onClose }: OrderSheetProps) {
   const { money } = useFormat();
   const cancel = useQueuedCommand('orders.cancel');
-  const { form, control, submit, isSaving, failure } = useSavingForm({
+  const saving = useSavingForm({
     schema: contract['orders.cancel'].input,
     initial: { id: order.id, reason: '' },
     async save(request) {
@@ -119,17 +113,13 @@ function CancelSheet({ order, onClose }: OrderSheetProps) {
       onClose();
     },
   });
+  const { form, control, submit } = saving;
   const label = paidTowards(order) > 0 ? `Cancel and refund ${money(paidTowards(order))}` : 'Cancel this order';
   return (
-    <Sheet
-      title={`Cancel order #${order.number}?`}
-      onClose={onClose}
-      footer={<Button kind="danger" label={label} busy={isSaving} onPress={submit} />}
-    >
+    <FormSheet title={`Cancel order #${order.number}?`} action={label} danger of={saving} onClose={onClose}>
       <Text ink="muted">Its items go back into stock. This cannot be undone.</Text>
       <FormText control={control} name="reason" label="Reason" onSubmitEditing={submit} />
       <Suggestions of={COMMON_REASONS} onPick={(reason) => form.setValue('reason', reason, { shouldValidate: true })} />
-      <Notice>{failure}</Notice>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -19,7 +19,7 @@ import {
   FormDate,
   FormText,
   goBack,
-  Loaded,
+  LoadingScreen,
   Notice,
   Page,
   Screen,
@@ -82,11 +82,7 @@ function schemaFor(currency: string, { instantAt }: Format) {
 export function EditPromotionScreen({ id }: { id: string }) {
   const promotion = useSnapshot('promotions.get', { id });
   if (promotion.data) return <PromotionEditor opened={promotion.data} />;
-  return (
-    <Screen title="Edit promotion" back="/promotions">
-      <Loaded from={promotion}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title="Edit promotion" back="/promotions" from={promotion} />;
 }
 
 export function PromotionEditor({ opened }: { opened?: Output<'promotions.get'> }) {

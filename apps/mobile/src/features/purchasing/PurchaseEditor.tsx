@@ -5,7 +5,19 @@ import { router } from 'expo-router';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { useState } from 'react';
 import { useCommand, useSnapshot } from '@/data';
-import { Button, Column, Empty, goBack, List, ListRow, Loaded, Notice, PagedList, Screen, useLeaveGuard } from '@/ui';
+import {
+  Button,
+  Column,
+  Empty,
+  goBack,
+  List,
+  ListRow,
+  LoadingScreen,
+  Notice,
+  PagedList,
+  Screen,
+  useLeaveGuard,
+} from '@/ui';
 import { NoMatch, useVariantFinder, VariantRow } from '../catalog';
 import { QuantityStepper } from '../scanning';
 import { SupplierField } from './suppliers';
@@ -16,11 +28,7 @@ const NO_LINES: Line[] = [];
 export function EditPurchaseScreen({ id }: { id: string }) {
   const draft = useSnapshot('purchases.get', { id });
   if (draft.data) return <PurchaseEditor draft={draft.data} />;
-  return (
-    <Screen title="Edit purchase order" back={`/purchase/${id}`}>
-      <Loaded from={draft}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title="Edit purchase order" back={`/purchase/${id}`} from={draft} />;
 }
 
 export function PurchaseEditor({ draft }: { draft?: PurchaseOrder }) {

@@ -2,7 +2,8 @@ import { countOf } from '@retail-merchant/core/text';
 import { useState } from 'react';
 import { offerCsv, useAnswer, useFormat } from '@/data';
 import { Choices, ExportButton, Figure, ListRow, Loaded, Page, Screen, Section } from '@/ui';
-import { Compared, describeMargin, Trend, usePeriod } from './parts';
+import { Compared, describeMargin, Trend } from './parts';
+import { usePeriod } from './usePeriod';
 
 const MEASURES = [
   { value: 'units', label: 'Units' },

@@ -7,8 +7,9 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactNode } from 'react';
 import { offerCsv, useAnswer, useFormat } from '@/data';
 import { Choices, Column, Empty, ExportButton, Figure, ListRow, Loaded, Page, Rule, Section, Text } from '@/ui';
-import { Compared, describeMargin, describePeriod, Trend, usePeriod } from './parts';
+import { Compared, describeMargin, describePeriod, Trend } from './parts';
 import { SalesSplits } from './SalesSplits';
+import { usePeriod } from './usePeriod';
 
 const RANKINGS = [
   { value: 'units', label: 'By units' },

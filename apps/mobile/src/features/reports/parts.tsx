@@ -1,17 +1,8 @@
 import { changeFrom, type Margin } from '@retail-merchant/core/reports';
-import { lastDays, type Period } from '@retail-merchant/core/time';
+import { type Period } from '@retail-merchant/core/time';
 import { sumOf } from '@retail-merchant/core/collections';
-import { useState } from 'react';
 import { useFormat, type Format } from '@/data';
-import { Column, PeriodField, Row, Text, TrendChart } from '@/ui';
-
-const SPANS = [1, 7, 30];
-
-export function usePeriod(days: number) {
-  const { today } = useFormat();
-  const [period, setPeriod] = useState(() => lastDays(days, today()));
-  return { period, field: <PeriodField today={today()} spans={SPANS} value={period} onChange={setPeriod} /> };
-}
+import { Column, Row, Text, TrendChart } from '@/ui';
 
 export const describePeriod = ({ from, to }: Period, { day }: Format) =>
   from === to ? day(from) : `${day(from)} – ${day(to)}`;

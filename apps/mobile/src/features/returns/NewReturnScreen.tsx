@@ -10,7 +10,7 @@ import {
   Halves,
   List,
   ListRow,
-  Loaded,
+  LoadingScreen,
   Notice,
   Screen,
   Stepper,
@@ -27,11 +27,7 @@ export function NewReturnScreen({ id }: { id: string }) {
   const order = useAnswer('orders.get', { id });
   const earlier = useList('returns.forOrder', { orderId: id });
   if (order.data && earlier.data) return <ReturnForm order={order.data} earlier={earlier.data} />;
-  return (
-    <Screen title="Return items" back={`/order/${id}`}>
-      <Loaded from={order}>{() => <Loaded from={earlier}>{() => null}</Loaded>}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title="Return items" back={`/order/${id}`} from={order.data ? earlier : order} />;
 }
 
 function ReturnForm({ order, earlier }: { order: OrderDetail; earlier: Return[] }) {

@@ -3,25 +3,12 @@ import { router } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
-import { z } from 'zod';
-import {
-  fetchDataUrl,
-  requireUnlock,
-  useAnswer,
-  useCan,
-  useCommand,
-  useFormat,
-  useImageSource,
-  useQueuedCommand,
-  useWaitingFor,
-} from '@/data';
+import { fetchDataUrl, useAnswer, useCan, useFormat, useImageSource } from '@/data';
 import { printHtml } from '@/device/print';
 import {
   Button,
   Column,
   Figure,
-  FormText,
-  Halves,
   IconButton,
   LargePicture,
   ListRow,
@@ -32,16 +19,14 @@ import {
   Row,
   Screen,
   Section,
-  Sheet,
   Text,
   toastFailure,
   Toggle,
   useIsSettled,
-  useSavingForm,
 } from '@/ui';
-import { WaitingNotice } from '../offline';
 import { Refunds } from '../refunds';
 import { STATUS_PILLS } from './parts';
+import { Decision, Receive } from './steps';
 
 export function ReturnScreen({ id }: { id: string }) {
   const can = useCan();
@@ -169,74 +154,5 @@ function Code({ of: { qrUrl, qrToken, orderNumber } }: { of: Return }) {
       </Text>
       <Button kind="secondary" icon={Printer} label="Print" onPress={() => print().catch(toastFailure)} />
     </Section>
-  );
-}
-
-function Decision({ id }: { id: string }) {
-  const approve = useCommand('returns.approve');
-  const [isRejecting, setRejecting] = useState(false);
-  const mayApprove = useCan()('refunds');
-  return (
-    <>
-      <Notice tone="neutral">{!mayApprove && 'Someone with the “refunds” permission must approve this.'}</Notice>
-      <Halves>
-        <Button kind="secondary" label="Reject" onPress={() => setRejecting(true)} />
-        {mayApprove && (
-          <Button
-            label="Approve"
-            busy={approve.isRunning}
-            onPress={() =>
-              requireUnlock('Unlock to approve a refund')
-                .then(() => approve.run({ id }))
-                .catch(toastFailure)
-            }
-          />
-        )}
-      </Halves>
-      {isRejecting && <RejectSheet id={id} onClose={() => setRejecting(false)} />}
-    </>
-  );
-}
-
-function RejectSheet({ id, onClose }: { id: string; onClose(): void }) {
-  const reject = useCommand('returns.reject');
-  const { control, submit, isSaving, failure } = useSavingForm({
-    schema: z.object({ note: z.string() }),
-    initial: { note: '' },
-    save: ({ note }) => reject.run({ id, note }).then(onClose),
-  });
-  return (
-    <Sheet
-      title="Reject this return?"
-      onClose={onClose}
-      footer={<Button kind="danger" label="Reject it" busy={isSaving} onPress={submit} />}
-    >
-      <FormText control={control} name="note" label="Why, for the customer" />
-      <Notice>{failure}</Notice>
-    </Sheet>
-  );
-}
-
-function Receive({
-  of: { id, orderNumber },
-  damagedVariantIds,
-  isSettled,
-}: {
-  of: Return;
-  damagedVariantIds: string[];
-  isSettled: boolean;
-}) {
-  const receive = useQueuedCommand('returns.receive');
-  const markReceived = () =>
-    requireUnlock('Unlock to give a refund').then(() =>
-      receive.run({ id, damagedVariantIds }, `Receive the return of order #${orderNumber}`),
-    );
-  if (useWaitingFor(id).length > 0 && !receive.isRunning) return <WaitingNotice id={id} />;
-  return (
-    <Button
-      label="Mark received"
-      busy={receive.isRunning || !isSettled}
-      onPress={() => markReceived().catch(toastFailure)}
-    />
   );
 }

@@ -1,16 +1,15 @@
 import { countOf } from '@retail-merchant/core/text';
-import { lastDays } from '@retail-merchant/core/time';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 import { useAnswer, useFormat } from '@/data';
-import { Empty, Loaded, Page, PeriodField, RankChart, Section } from '@/ui';
+import { Empty, Loaded, Page, RankChart, Section } from '@/ui';
+import { usePeriod } from '../reports';
 
 export function Trends() {
-  const { today, count, percent } = useFormat();
-  const [period, setPeriod] = useState(() => lastDays(30, today()));
+  const { count, percent } = useFormat();
+  const { period, field } = usePeriod(30, [7, 30, 90]);
   return (
     <Page>
-      <PeriodField today={today()} spans={[7, 30, 90]} value={period} onChange={setPeriod} />
+      {field}
       <Loaded from={useAnswer('returns.trends', period)}>
         {({ returnCount, products, reasons }) =>
           returnCount === 0 ? (

@@ -5,7 +5,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useState } from 'react';
 import { CurrentMembership, persistOptions, queryClient, refresh, useMemberships, useSession } from '@/data';
 import { makeInstallable } from '@/device/installable';
-import { asLayer, Backdrop, Cover, DialogHost, Loading, toast, ToastHost, useStackOptions, useTypeface } from '@/ui';
+import { asLayer, Backdrop, Cover, Loading, Overlays, toast, useStackOptions, useTypeface } from '@/ui';
 import { UnreachableScreen } from '../accounts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -26,9 +26,7 @@ export function RootLayout() {
     >
       <StatusBar style="light" />
       <Backdrop>
-        {hasTypeface && <Entrance />}
-        <DialogHost />
-        <ToastHost />
+        <Overlays>{hasTypeface && <Entrance />}</Overlays>
       </Backdrop>
     </PersistQueryClientProvider>
   );

@@ -1,7 +1,7 @@
 import { variantName, type ListedVariant } from '@retail-merchant/core/stock';
 import { useState } from 'react';
 import { useAnswer, useCan, useDeviceCatalog, useFormat, useQueuedStock } from '@/data';
-import { Button, Headline, Loaded, Notice, Screen, Tabs } from '@/ui';
+import { Button, Headline, LoadingScreen, Notice, Screen, Tabs } from '@/ui';
 import { AdjustFields, useAdjustment } from './adjustment';
 import { History } from './History';
 
@@ -16,11 +16,7 @@ export function StockScreen({ id }: { id: string }) {
   // One that is off sale is not on the device.
   const variant = onDevice ?? found.data?.items.map(afterQueued)[0];
   if (variant) return <VariantStock variant={variant} />;
-  return (
-    <Screen title="Stock" back="/stock">
-      <Loaded from={found}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title="Stock" back="/stock" from={found} />;
 }
 
 function VariantStock({ variant }: { variant: ListedVariant }) {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { callServer, typedCount, useCommand, useFormat, useList } from '@/data';
 import { buzz } from '@/device/buzz';
 import { newId } from '@/device/ids';
-import { Button, Empty, FormText, ListRow, Notice, PagedList, Screen, Sheet, Tabs, toast, useSavingForm } from '@/ui';
+import { Button, Empty, FormSheet, FormText, ListRow, PagedList, Screen, Tabs, toast, useSavingForm } from '@/ui';
 import { NoMatch, useVariantFinder, VariantRow } from '../catalog';
 import { describeScope } from './words';
 
@@ -107,22 +107,21 @@ const typedTotal = z.object({ units: typedCount(countedUnits) });
 
 function TotalSheet({ id, variantId, name, onClose }: Item & { id: string; onClose(): void }) {
   const record = useCommand('stocktakes.count');
-  const { control, submit, isSaving, failure } = useSavingForm({
+  const form = useSavingForm({
     schema: typedTotal,
     initial: { units: '' },
     save: ({ units }) => record.run({ id, variantId, units }).then(onClose),
   });
   return (
-    <Sheet title={name} onClose={onClose} footer={<Button label="Save count" busy={isSaving} onPress={submit} />}>
+    <FormSheet title={name} action="Save count" of={form} onClose={onClose}>
       <FormText
-        control={control}
+        control={form.control}
         name="units"
         label="How many are there in all"
         inputMode="numeric"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
-      <Notice>{failure}</Notice>
-    </Sheet>
+    </FormSheet>
   );
 }

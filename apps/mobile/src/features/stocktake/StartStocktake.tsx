@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAnswer, useCommand, useList } from '@/data';
-import { Button, FormChoices, FormSelect, FormToggle, Notice, Sheet, useSavingForm } from '@/ui';
+import { Button, FormChoices, FormSelect, FormSheet, FormToggle, useSavingForm } from '@/ui';
 import { isOpen } from './words';
 
 type Scope = StocktakeSummary['scope'];
@@ -39,7 +39,7 @@ export function StartStocktake({ scope }: { scope: Scope }) {
 function StartSheet({ scope, onClose }: { scope: Scope; onClose(): void }) {
   const start = useCommand('stocktakes.start');
   const categories = useAnswer('products.categories', { limit: LIMITS.pageRows }).data?.items ?? [];
-  const { control, submit, isSaving, failure } = useSavingForm({
+  const form = useSavingForm({
     schema,
     initial: { scope, category: '', includesHeld: true },
     async save(settings) {
@@ -48,29 +48,24 @@ function StartSheet({ scope, onClose }: { scope: Scope; onClose(): void }) {
       router.push(`/stocktake/${id}`);
     },
   });
-  const isCategory = useWatch({ control, name: 'scope' }) === 'category';
+  const isCategory = useWatch({ control: form.control, name: 'scope' }) === 'category';
   return (
-    <Sheet
-      title="New stocktake"
-      onClose={onClose}
-      footer={<Button label="Start counting" busy={isSaving} onPress={submit} />}
-    >
-      <FormChoices control={control} name="scope" label="What to count" choices={SCOPES} />
+    <FormSheet title="New stocktake" action="Start counting" of={form} onClose={onClose}>
+      <FormChoices control={form.control} name="scope" label="What to count" choices={SCOPES} />
       {isCategory && (
         <FormSelect
-          control={control}
+          control={form.control}
           name="category"
           label="Category"
           choices={categories.map(({ name }) => ({ value: name, label: name }))}
         />
       )}
       <FormToggle
-        control={control}
+        control={form.control}
         name="includesHeld"
         label="Count goods held for orders too"
         hint="Turn this off if pending orders are packed and put aside."
       />
-      <Notice>{failure}</Notice>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,7 +8,7 @@ import {
   FormSelect,
   FormText,
   goBack,
-  Loaded,
+  LoadingScreen,
   Notice,
   Page,
   Screen,
@@ -28,11 +28,7 @@ import { OnlyVariantFields, VariantFields } from './VariantFields';
 export function EditProductScreen({ id }: { id: string }) {
   const product = useSnapshot('products.get', { id });
   if (product.data) return <ProductEditor opened={product.data} />;
-  return (
-    <Screen title="Edit product" back="/products">
-      <Loaded from={product}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title="Edit product" back="/products" from={product} />;
 }
 
 export function ProductEditor({ opened }: { opened?: Product }) {

@@ -9,7 +9,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, useState } from 'react';
 import { useAnswer, useCommand, useFormat, useHandedText, useSnapshot } from '@/data';
-import { Button, Chip, Choices, Loaded, Notice, Page, Row, Screen, Section, TextField, useLeaveGuard } from '@/ui';
+import {
+  Button,
+  Chip,
+  Choices,
+  LoadingScreen,
+  Notice,
+  Page,
+  Row,
+  Screen,
+  Section,
+  TextField,
+  useLeaveGuard,
+} from '@/ui';
 import { CustomerPicker } from '../../customers';
 import { Adjustments } from '../Adjustments';
 import { CodeSheet } from '../sell/discounts';
@@ -36,11 +48,7 @@ export function NewOrderScreen() {
 function FromMessage(request: { text: string; customerId: string | undefined }) {
   const draft = useSnapshot('chat.draftOrder', request);
   if (draft.data) return <OrderForm customerId={request.customerId} drafted={draft.data.items} />;
-  return (
-    <Screen title="New order" back="/orders">
-      <Loaded from={draft}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title="New order" back="/orders" from={draft} />;
 }
 
 function OrderForm({ customerId, drafted }: { customerId: string | undefined; drafted: DraftLine[] }) {

@@ -6,9 +6,9 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { callServer, useFormat, useList } from '@/data';
 import {
-  Button,
   Chip,
   Column,
+  FormSheet,
   FormText,
   ListRow,
   Notice,
@@ -116,7 +116,7 @@ export function PasteSheet({
   onRead(lines: DraftLine[]): void;
   onClose(): void;
 }) {
-  const { control, submit, isSaving, failure } = useSavingForm({
+  const form = useSavingForm({
     schema: contract['chat.draftOrder'].input,
     initial: { text: '', customerId },
     async save(request) {
@@ -125,16 +125,15 @@ export function PasteSheet({
     },
   });
   return (
-    <Sheet title="Paste a list" onClose={onClose} footer={<Button label="Read it" busy={isSaving} onPress={submit} />}>
+    <FormSheet title="Paste a list" action="Read it" of={form} onClose={onClose}>
       <FormText
-        control={control}
+        control={form.control}
         name="text"
         label="List"
         placeholder="2 red tees medium and a blue mug"
         multiline
         autoFocus
       />
-      <Notice>{failure}</Notice>
-    </Sheet>
+    </FormSheet>
   );
 }

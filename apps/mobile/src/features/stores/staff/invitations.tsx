@@ -8,6 +8,7 @@ import {
   Button,
   Copyable,
   FormChoices,
+  FormSheet,
   FormText,
   Notice,
   Sheet,
@@ -27,26 +28,21 @@ export const roleChoices = (roles: Role[]) => roles.map(({ id, name }) => ({ val
 
 export function InviteSheet({ roles, onClose, onInvited }: StaffSheetProps & { roles: Role[] }) {
   const invite = useCommand('staff.invite');
-  const { control, submit, isSaving, failure } = useSavingForm({
+  const form = useSavingForm({
     schema: contract['staff.invite'].input,
     initial: { email: '', roleId: (roles.find(({ name }) => name === 'Clerk') ?? roles.at(-1))?.id },
     save: (invitation) => invite.run(invitation).then(onInvited),
   });
-  const roleId = useWatch({ control, name: 'roleId' });
+  const roleId = useWatch({ control: form.control, name: 'roleId' });
   const role = roles.find(({ id }) => id === roleId);
   return (
-    <Sheet
-      title="Invite someone"
-      onClose={onClose}
-      footer={<Button label="Send invitation" busy={isSaving} onPress={submit} />}
-    >
-      <FormText control={control} name="email" label="Email" inputMode="email" {...VERBATIM} />
-      <FormChoices control={control} name="roleId" label="Role" choices={roleChoices(roles)} />
+    <FormSheet title="Invite someone" action="Send invitation" of={form} onClose={onClose}>
+      <FormText control={form.control} name="email" label="Email" inputMode="email" {...VERBATIM} />
+      <FormChoices control={form.control} name="roleId" label="Role" choices={roleChoices(roles)} />
       <Text type="caption" ink="muted">
         {role && describeRole(role)}
       </Text>
-      <Notice>{failure}</Notice>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,0 +1,1 @@
+export { usePeriod } from './usePeriod';
