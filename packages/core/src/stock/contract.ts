@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PRODUCT_READERS } from '../access/index';
-import { command, id, LIMITS, optionalText, page, pageInput, query, wholeNumber } from '../calls/index';
+import { command, id, instant, LIMITS, optionalText, page, pageInput, query, wholeNumber } from '../calls/index';
 
 export const MOVEMENT_REASONS = ['received', 'sale', 'cancel', 'return', 'damage', 'count'] as const;
 export type MovementReason = (typeof MOVEMENT_REASONS)[number];
@@ -68,6 +68,8 @@ export const stockCalls = {
         delta: wholeNumber('The change', -LIMITS.stockUnits, LIMITS.stockUnits),
         reason: z.enum(['received', 'damage', 'count']),
         note: optionalText('The note', 500).default(''),
+        /** When it was made, for one that may have waited on a device. */
+        madeAt: instant.optional(),
       })
       .refine(({ reason, delta }) => reason !== 'received' || delta > 0, {
         path: ['delta'],

@@ -11,7 +11,7 @@ export function RecountScreen() {
   return (
     <Screen
       title="Recount list"
-      subtitle="Sold while the count said there were none left"
+      subtitle="Their stock may be wrong"
       back="/more"
       footer={!!items.data?.length && <StartStocktake scope="recount" />}
     >

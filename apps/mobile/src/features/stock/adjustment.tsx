@@ -60,7 +60,10 @@ export function useAdjustment(variant: ListedVariant) {
             'units',
           );
         const label = `${format.change(delta)} ${variantName(variant)} (${reason})`;
-        const adjusted = await adjust.run({ variantId: variant.id, delta, reason, note }, label);
+        const adjusted = await adjust.run(
+          { variantId: variant.id, delta, reason, note, madeAt: new Date().toISOString() },
+          label,
+        );
         toast({
           title: `Stock is now ${format.count(adjusted?.stock ?? variant.stock + delta)}`,
           body: variantName(variant),

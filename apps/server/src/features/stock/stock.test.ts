@@ -111,3 +111,15 @@ test('after any mix of commands at once, stock is the sum of its movements and w
     { seed: 5, numRuns: 20 },
   );
 });
+
+test('a change that waited on a device while someone else counted puts the item on the recount list', async () => {
+  const shop = await openShop(server);
+  const [mug, cap] = [await shop.addItem('MUG'), await shop.addItem('CAP')];
+  const manager = await shop.addMember('Manager');
+  const madeAt = new Date(Date.now() - 60_000).toISOString();
+  await manager.call('stock.adjust', { variantId: mug.id, delta: -2, reason: 'count' });
+  await shop.call('stock.adjust', { variantId: cap.id, delta: -2, reason: 'count', madeAt });
+  for (const { id } of [mug, cap])
+    await shop.call('stock.adjust', { variantId: id, delta: -2, reason: 'damage', madeAt });
+  expect((await shop.call('stock.recountList', {})).items).toMatchObject([{ sku: 'MUG', stock: 6 }]);
+});
