@@ -49,8 +49,7 @@ export class CommitQueue {
 
   private async drain(name: string, lockKey: string, waiting: Write[]) {
     do {
-      // One turn of the event loop lets the requests that have already arrived join the batch.
-      await setImmediate();
+      await gather(waiting);
       const batch = waiting.splice(0, MAX_BATCH);
       try {
         await this.engine.withWriter((db) => this.commit(db, lockKey, batch));
@@ -74,6 +73,15 @@ export class CommitQueue {
     }
     for (const answer of answers) answer();
   }
+}
+
+/** Lets the requests that have already arrived join the batch: it waits until a turn of the event loop brings none. */
+async function gather(waiting: Write[]) {
+  let before;
+  do {
+    before = waiting.length;
+    await setImmediate();
+  } while (waiting.length > before && waiting.length < MAX_BATCH);
 }
 
 async function inSavepoint(db: Db, write: Write): Promise<() => void> {
