@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { amountAsText } from '@retail-merchant/core/money';
 import Papa from 'papaparse';
 
@@ -20,7 +21,14 @@ export const csvLines = (rows: Rows) =>
 /** With a byte order mark, without which Excel misreads accents. */
 export const toCsv = (rows: Rows) => `\uFEFF${csvLines(rows)}`;
 
-export const csvAnswer = (name: string, rows: Rows) => ({
-  fileName: `${name}.csv`,
-  csv: toCsv(rows),
-});
+const ROWS_PER_TURN = 1000;
+
+/** Lets other calls in while a long table is written. */
+export async function csvAnswer(name: string, rows: Rows) {
+  let csv = toCsv(rows.slice(0, ROWS_PER_TURN));
+  for (let start = ROWS_PER_TURN; start < rows.length; start += ROWS_PER_TURN) {
+    await nextTurn();
+    csv += csvLines(rows.slice(start, start + ROWS_PER_TURN));
+  }
+  return { fileName: `${name}.csv`, csv };
+}

@@ -1,6 +1,6 @@
 export { cursorAfter, everyPage, paginate, wholeList } from './database/paging';
 export { prepared } from './database/prepared';
-export { containsText, insertRows, upsertRows } from './database/statements';
+export { containsText, startingFrom, insertRows, upsertRows } from './database/statements';
 export { storeTables } from './database/store-tables';
 export { flag, fromJson, toJson, type Db, type Flag, type Json, type Tables } from './database/tables';
 export { newId, newSecret, sha256 } from './ids';

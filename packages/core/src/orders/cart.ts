@@ -25,5 +25,5 @@ export const basketLinesOf = <
 ) =>
   lines.map((line) => {
     const { priceCents, taxRateId, productId, category } = line.variant;
-    return { ...line, unitPriceCents: priceCents, taxRateId, productId, category };
+    return Object.assign({}, line, { unitPriceCents: priceCents, taxRateId, productId, category });
   });

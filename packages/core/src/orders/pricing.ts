@@ -55,7 +55,7 @@ export function priceBasket<Line extends BasketLine>(basket: Basket<Line>): Pric
   const { tax, discount, deliveryFeeCents = 0 } = basket;
   const lines = basket.lines.map((line) => {
     const subtotalCents = line.unitPriceCents * line.qty;
-    return { ...line, subtotalCents, discountCents: 0, taxCents: 0, totalCents: subtotalCents };
+    return Object.assign({}, line, { subtotalCents, discountCents: 0, taxCents: 0, totalCents: subtotalCents });
   });
   if (discount) applyDiscount(discount.covers ? lines.filter(discount.covers) : lines, discount);
 

@@ -32,9 +32,9 @@ export const myDeliveries = handle('deliveries.mine', (context, input) => {
     .select('id')
     .where('driverMemberId', '=', context.member.id)
     .where('windowStart', '<', end);
-  const todayOrOverdue = mine
-    .where('windowStart', '>=', start)
-    .union(mine.where('status', 'in', LIVE_DELIVERY_STATUSES));
+  // One status at a time, so that each is a seek and past deliveries are never read.
+  const overdue = LIVE_DELIVERY_STATUSES.map((status) => mine.where('status', '=', status));
+  const todayOrOverdue = mine.where('windowStart', '>=', start).unionAll(overdue);
   return byWindow(context, deliveriesOf(context).where('id', 'in', todayOrOverdue), input);
 });
 

@@ -26,7 +26,10 @@ export async function presentDeliveries(context: StoreReading, rows: DeliveryRow
     await ordersOf(context).select('c.phone').where('o.id', 'in', orderIds).execute(),
     ({ id }) => id,
   );
-  const lines = groupBy(await linesOf(db, { storeId: store.id, orderIds }), (line) => line.orderId);
+  const lines = groupBy(
+    await linesOf(db, store.id, orderIds).select(['name', 'qty']).execute(),
+    (line) => line.orderId,
+  );
   const members = indexBy(
     await db.selectFrom('members').select(['id', 'name']).where('storeId', '=', store.id).execute(),
     ({ id }) => id,

@@ -64,7 +64,6 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
     memberId: request.sellerId ?? tx.member?.id ?? null,
     channel: request.channel,
     status,
-    ...totalsOf(priced),
     pricesIncludeTax: flag(tax.pricesIncludeTax),
     paidCents: totalOf(payments),
     changeCents: changeFor(request.cashGivenCents, taken, showAmount),
@@ -85,6 +84,7 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
     voidedAt: null,
     canceledAt: null,
     cancelReason: null,
+    ...totalsOf(priced),
   };
   const lines = lineRowsOf(order, priced.lines, tax);
   await insertRows(db, 'orders', [order]);
@@ -93,7 +93,7 @@ export async function placeOrder(tx: StoreWriting, request: NewOrder): Promise<O
   if (review) await insertRows(db, 'saleReviews', [{ storeId: store.id, orderId: id, ...review }]);
   await takeStock(tx, order, wanted);
 
-  const record = { ...order, customerName: request.customer?.name ?? null, lines };
+  const record = { customerName: request.customer?.name ?? null, lines, ...order };
   if (promotion) await countUse(tx, promotion.id, 1);
   await settlePoints(tx, null, record);
   tx.announce('orders');

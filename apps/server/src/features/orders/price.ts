@@ -48,11 +48,11 @@ export async function priceOrder(
     { promotions, at, hasCustomer: !!customer },
   );
   const lines = offered.lines.map((line) => ({
-    ...line,
     variantId: line.variant.id,
     promoted: !!promotion && covers(promotion, line),
+    ...line,
   }));
-  const current = { ...offered, lines, tax, promotion, discount, review: null as { expectedCents: number } | null };
+  const current = { tax, promotion, discount, review: null as { expectedCents: number } | null, ...offered, lines };
 
   const asCharged = charged && priceAsCharged(lines, charged, discount);
   requireSaneTotal(current.subtotalCents, asCharged?.subtotalCents ?? 0);

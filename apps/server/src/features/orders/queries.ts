@@ -1,7 +1,7 @@
 import { notFound, type Page } from '@retail-merchant/core';
 import { groupBy } from '@retail-merchant/core/collections';
 import type { OrderDetail } from '@retail-merchant/core/orders';
-import { fromJson, handle, paginate, prepared, type StoreReading } from '../../platform/index';
+import { fromJson, handle, paginate, prepared, type Db, type StoreReading } from '../../platform/index';
 import { loadCustomer } from '../customers/index';
 import { loadPromotion } from '../promotions/index';
 import { nameOfMember } from '../stores/index';
@@ -42,19 +42,23 @@ export const findOrder = handle('orders.find', async ({ db, store }, { code }) =
   return matching.executeTakeFirstOrThrow(() => notFound('order'));
 });
 
-export const linesOf = prepared((db, { storeId, orderIds }: { storeId: string; orderIds: string[] }) =>
+export const linesOf = (db: Db, storeId: string, orderIds: string[]) =>
   db
     .selectFrom('orderLines')
-    .select(['orderId', 'variantId', 'name', 'sku', 'qty', 'unitPriceCents', 'discountCents', 'taxCents', 'totalCents'])
-    .select(['taxRateId', 'returnedQty'])
+    .select('orderId')
     .where('storeId', '=', storeId)
     .where('orderId', 'in', orderIds)
     .orderBy('orderId')
-    .orderBy('position'),
+    .orderBy('position');
+
+const listedLines = prepared((db, { storeId, orderIds }: { storeId: string; orderIds: string[] }) =>
+  linesOf(db, storeId, orderIds)
+    .select(['variantId', 'name', 'sku', 'qty', 'unitPriceCents', 'discountCents', 'taxCents', 'totalCents'])
+    .select(['taxRateId', 'returnedQty']),
 );
 
 async function withLines(context: StoreReading, page: Page<OrderRow & { customerName: string | null }>) {
-  const lines = await linesOf(context.db, { storeId: context.store.id, orderIds: page.items.map(({ id }) => id) });
+  const lines = await listedLines(context.db, { storeId: context.store.id, orderIds: page.items.map(({ id }) => id) });
   const byOrder = groupBy(lines, (line) => line.orderId);
   return { ...page, items: page.items.map((order) => presentWithLines(order, byOrder.get(order.id) ?? [])) };
 }

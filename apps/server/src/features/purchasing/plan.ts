@@ -1,9 +1,12 @@
 import { sumOf } from '@retail-merchant/core/collections';
 import { averageStock, FORMULA_DAYS, SAFETY } from '@retail-merchant/core/purchasing';
-import { handle, toJson, type Feature } from '../../platform/index';
+import { handle, startingFrom, toJson, type Feature } from '../../platform/index';
 import { loadReordering } from './demand';
 import { readForecast } from './forecasts';
 import { positions } from './suggestions';
+
+/** Variants that are alike in these hold the same number of units, so they are valued together. */
+const SALES_PATTERN = ['d.units', 'f.perDay', 'f.lumpiness', 'f.drift'] as const;
 
 export const planCalls: Feature = [
   handle('suggestions.plan', async (context) => ({ plan: (await loadReordering(context)).plan })),
@@ -25,8 +28,11 @@ export const planCalls: Feature = [
   handle('suggestions.compareLevels', async (context, rhythm) => {
     const rows = await positions(context)
       .innerJoin('variants as v', (join) => join.onRef('v.storeId', '=', 'l.storeId').onRef('v.id', '=', 'l.variantId'))
-      .select(['v.priceCents', 'd.units', 'f.perDay', 'f.lumpiness', 'f.drift'])
+      .select(SALES_PATTERN)
+      .select(({ fn }) => fn.sum<number>('v.priceCents').as('priceCents'))
       .where((row) => row.or([row('d.units', '>', 0), row('f.perDay', '>', 0)]))
+      .where(startingFrom('l.variantId'))
+      .groupBy(SALES_PATTERN)
       .execute();
     const items = rows.map(({ priceCents, units, perDay, lumpiness, drift }) => ({
       priceCents,

@@ -61,10 +61,10 @@ export const purchaseQueries: Feature = [
     const { number, lines } = await loadPurchase(context, id);
     const { name, address } = context.store;
     return {
-      ...csvAnswer(`purchase-order-${number}`, [
+      ...(await csvAnswer(`purchase-order-${number}`, [
         ['SKU', 'Name', 'Quantity'],
         ...lines.map((line) => [line.sku, line.name, line.qty]),
-      ]),
+      ])),
       text: [
         `Purchase order ${number} from ${name}`,
         lines.map((line) => `${line.qty} × ${line.name} (${line.sku})`).join('\n'),

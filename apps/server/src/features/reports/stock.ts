@@ -4,7 +4,7 @@ import type { StockReport, UnsoldVariant } from '@retail-merchant/core/reports';
 import { variantName } from '@retail-merchant/core/stock';
 import { addMilliseconds, DAY_MS } from '@retail-merchant/core/time';
 import { sql } from 'kysely';
-import { fromJson, handle, paginate, type StoreReading } from '../../platform/index';
+import { fromJson, handle, paginate, startingFrom, type StoreReading } from '../../platform/index';
 
 /** In floating point, which is exact for any real shop, where whole numbers could overflow and fail. */
 const stockTimes = (column: string) => sql<number>`cast(l.stock as double precision) * ${sql.ref(column)}`;
@@ -15,6 +15,7 @@ const onShelves = ({ services, store }: StoreReading) =>
     .innerJoin('variants as v', (join) => join.onRef('v.storeId', '=', 'l.storeId').onRef('v.id', '=', 'l.variantId'))
     .innerJoin('products as p', (join) => join.onRef('p.storeId', '=', 'v.storeId').onRef('p.id', '=', 'v.productId'))
     .where('l.storeId', '=', store.id)
+    .where(startingFrom('l.variantId'))
     .where('l.stock', '>', 0)
     .where('l.tracked', '=', 1)
     .where('l.onSale', '=', 1);
@@ -49,21 +50,28 @@ export async function unsoldVariants(
   const since = addMilliseconds(context.now, -idleDays * DAY_MS);
   const [worth, most] = [stockTimes('v.priceCents'), sql.lit(LIMITS.amountCents)];
   const idle = onShelves(context)
-    .leftJoin('demand as d', (join) =>
-      join.onRef('d.storeId', '=', 'l.storeId').onRef('d.variantId', '=', 'l.variantId'),
-    )
     .select(['l.variantId', 'v.productId', 'v.sku', 'v.optionValues', 'p.name', 'l.stock', 'v.priceCents'])
     .select(sql<number>`cast(case when ${worth} > ${most} then ${most} else ${worth} end as bigint)`.as('rank'))
     .select(({ selectFrom }) =>
       selectFrom('stockMovements as m')
         .select(({ fn }) => fn.max('m.at').as('at'))
-        .whereRef('m.storeId', '=', 'l.storeId')
-        .whereRef('m.variantId', '=', 'l.variantId')
+        .whereRef('m.storeId', '=', 'v.storeId')
+        .whereRef('m.variantId', '=', 'v.id')
         .where('m.reason', '=', 'sale')
         .as('lastSoldAt'),
     )
-    // What sold in the last four weeks is ruled out without reading its movements.
-    .where(sql<boolean>`coalesce(d.units, 0) = 0`);
+    // What sold in the last four weeks is ruled out before its variant or its movements are read.
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('demand as d')
+            .select('d.units')
+            .whereRef('d.storeId', '=', 'l.storeId')
+            .whereRef('d.variantId', '=', 'l.variantId')
+            .where('d.units', '!=', 0),
+        ),
+      ),
+    );
   const unsold = context.services.longReader
     .selectFrom(idle.as('u'))
     .selectAll()

@@ -57,8 +57,8 @@ export async function rankVariants(
     .$if(limit !== undefined, (all) => all.limit(limit ?? 0))
     .execute();
   return ranked.map(({ optionValues, name, ...row }) => ({
-    ...row,
     name: variantName({ productName: name, optionValues: fromJson(optionValues) }),
+    ...row,
   }));
 }
 

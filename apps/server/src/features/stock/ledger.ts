@@ -136,5 +136,5 @@ const LEVEL_COLUMNS = [
 function rowOf(storeId: string, level: Level, changeNumber: number): StockLevelRow {
   const { stock, heldForOrders, lowStockThreshold, tracked, onSale, lowAlerted, needsRecount, movementCount } = level;
   const columns = { stock, heldForOrders, lowStockThreshold, tracked, onSale, lowAlerted, needsRecount, movementCount };
-  return { storeId, variantId: level.id, ...columns, changeNumber };
+  return { storeId, variantId: level.id, changeNumber, ...columns };
 }

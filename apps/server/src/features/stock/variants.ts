@@ -66,7 +66,7 @@ export async function loadVariants<Item extends { variantId: string }>(context: 
   return items.map((item) => {
     const variant = found.get(item.variantId);
     if (!variant) throw notFound('product');
-    return { ...item, variant };
+    return Object.assign({}, item, { variant });
   });
 }
 
@@ -90,14 +90,14 @@ export function presentVariant({ member }: StoreReading, row: VariantRow): Varia
 }
 
 export function presentListedVariant(context: StoreReading, row: ListedVariantRow): ListedVariant {
-  return {
-    ...presentVariant(context, row),
+  // On Node 20, a spread that is followed by new fields costs more than the whole query.
+  return Object.assign(presentVariant(context, row), {
     productName: row.productName,
     category: row.category,
     taxRateId: row.taxRateId,
     photoId: fromJson(row.photoIds)[0] ?? null,
     archived: row.onSale === 0,
-  };
+  });
 }
 
 export const nameOf = (row: ListedVariantRow) =>

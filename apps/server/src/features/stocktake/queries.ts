@@ -1,8 +1,8 @@
 import { notFound } from '@retail-merchant/core';
 import { can, COST_READERS } from '@retail-merchant/core/access';
 import type { StocktakeLine, StocktakeSummary } from '@retail-merchant/core/stocktake';
-import { sql } from 'kysely';
-import { handle, paginate, type Feature, type StoreReading } from '../../platform/index';
+import { sql, type SqlBool } from 'kysely';
+import { handle, paginate, startingFrom, type Feature, type StoreReading } from '../../platform/index';
 import { listedVariants, nameOf, needsRecount, type ListedVariantRow } from '../stock/index';
 import type { CountRow, StocktakeRow } from './tables';
 
@@ -39,24 +39,22 @@ const countedIn = ({ services, store }: StoreReading, { id }: StocktakeRow) =>
     )
     .where('c.stocktakeId', '=', id);
 
-const uncountedIn = ({ services, store }: StoreReading, { id, scope, category }: StocktakeRow) =>
-  listedVariants(services.longReader, store.id)
+/** Which stock levels, as `l`, are still to be counted. */
+function isUncounted({ db, store }: StoreReading, { id, scope, category }: StocktakeRow) {
+  const counted = db
+    .selectFrom('stocktakeCounts')
+    .select('variantId')
+    .where('storeId', '=', store.id)
+    .where('stocktakeId', '=', id);
+  const inCategory = listedVariants(db, store.id)
+    .clearSelect()
+    .select('v.id')
     .where('p.archived', '=', 0)
-    .where('l.onSale', '=', 1)
-    .where('l.tracked', '=', 1)
-    .$if(scope === 'category', (variants) => variants.where('p.category', '=', category))
-    .$if(scope === 'recount', (variants) => variants.where(needsRecount))
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('stocktakeCounts as c')
-            .select('c.variantId')
-            .where('c.storeId', '=', store.id)
-            .where('c.stocktakeId', '=', id)
-            .whereRef('c.variantId', '=', 'v.id'),
-        ),
-      ),
-    );
+    .where('p.category', '=', category);
+  const inScope = { all: sql`1 = 1`, category: sql`l."variantId" in ${inCategory}`, recount: needsRecount }[scope];
+  const isCounted = counted.where('variantId', '=', sql.ref<string>('l.variantId'));
+  return sql<SqlBool>`l."onSale" = 1 and l.tracked = 1 and ${inScope} and not exists ${isCounted}`;
+}
 
 const difference = sql<number>`cast(c.counted - c.expected as double precision)`;
 const total = (each: ReturnType<typeof sql>) => sql<number>`coalesce(sum(${each}), 0)`;
@@ -82,8 +80,10 @@ export const queries: Feature = [
         ])
         .executeTakeFirstOrThrow(),
       stocktake.status === 'counting'
-        ? uncountedIn(context, stocktake)
-            .clearSelect()
+        ? context.services.longReader
+            .selectFrom('stockLevels as l')
+            .where('l.storeId', '=', context.store.id)
+            .where(isUncounted(context, stocktake))
             .select(total(sql`1`).as('uncounted'))
             .executeTakeFirstOrThrow()
         : { uncounted: 0 },
@@ -99,7 +99,11 @@ export const queries: Feature = [
   handle('stocktakes.lines', async (context, { id, show, ...input }) => {
     const stocktake = await loadStocktake(context, id);
     if (show === 'uncounted') {
-      const waiting = uncountedIn(context, stocktake).select('p.sortName');
+      const waiting = listedVariants(context.services.longReader, context.store.id)
+        .select('p.sortName')
+        .where(isUncounted(context, stocktake))
+        .where('p.archived', '=', 0)
+        .where(startingFrom('p.sortName'));
       const page = await paginate(waiting, input, {
         by: { 'p.sortName': 'text', 'v.productId': 'text', 'v.position': 'integer' },
       });

@@ -11,7 +11,7 @@ export async function logActivity(
   await insertRows(
     tx.db,
     'activity',
-    entries.map((entry) => ({ ...common, id: newId(), ...entry })),
+    entries.map((entry) => ({ id: newId(), ...common, ...entry })),
   );
   tx.announce('activity');
 }

@@ -4,7 +4,7 @@ import { prepared } from './prepared';
 import type { Db, Tables } from './tables';
 
 // Far below both engines' limits on parameters, and small enough that the statements are worth keeping prepared.
-const ROWS_PER_STATEMENT = 100;
+const ROWS_PER_STATEMENT = 50;
 
 type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
 type Columns<Table extends keyof Tables> = readonly (keyof Tables[Table] & string)[];
@@ -60,3 +60,9 @@ export function containsText(column: string, text: string) {
   // SQLite plans a statement anew at every run if the whole pattern is a parameter.
   return sql<SqlBool>`${sql.ref(column)} like ('%' || ${text.replace(/[\\%_]/g, '\\$&')} || '%') escape '\\'`;
 }
+
+/**
+ * Always true of a text column. SQLite takes it for a narrow range, and so starts a join from the index that has the
+ * column, and reads in its order. For reads of a whole catalog, where it would otherwise jump about.
+ */
+export const startingFrom = (column: string) => sql<SqlBool>`${sql.ref(column)} >= ''`;

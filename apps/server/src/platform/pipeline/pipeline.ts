@@ -96,7 +96,7 @@ export class Pipeline {
       if (spec.scope === 'channel' && (input as { storeId: string }).storeId !== ownerOf(caller)) {
         throw new Refusal(401, 'BAD_CHANNEL_KEY', 'This channel key does not belong to that store.');
       }
-      const context = { ...reading, ...caller };
+      const context = Object.assign({}, reading, caller);
       const prepared = await handler.prepare?.(context, input);
       if (spec.kind === 'query') return handler.run(context, input, prepared);
 
@@ -136,7 +136,6 @@ export class Pipeline {
       for (const topic of changed) topics.add(topic);
     };
     const writing: Writing = {
-      ...reading,
       announceTo,
       announce: (...changed) => announceTo(ownerOf(caller), ...changed),
       emit: async (name, event) => {
@@ -154,6 +153,7 @@ export class Pipeline {
         await this.parts.database.alsoLock(reading.db, storeId);
         return this.writing(reading, { store: await this.parts.gate.store(reading, storeId), member: null }, effects);
       },
+      ...reading,
     };
     const tx = Object.assign(writing, caller);
     return tx;

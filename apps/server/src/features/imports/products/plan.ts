@@ -103,7 +103,7 @@ class Planner {
       const problem = `The store has no tax rate named “${shortened(product.taxRate)}”. Add it in Settings, or clear the cell.`;
       for (const { errors } of product.rows) errors.push(problem);
     }
-    return { ...product, taxRateId: rate ? rate.id : null };
+    return { taxRateId: rate ? rate.id : null, ...product };
   }
 
   private judge(product: RatedProduct, row: FileRow): Verdict {

@@ -66,7 +66,7 @@ export async function readProducts(file: ProductFile): Promise<FileReading<Produ
   const table = await readTable(file.bytes, knowsProductColumn);
   const { format, places, locations, location } = recognise(table.header, file);
   const { repairs, blankStockIsUntracked = false } = format;
-  const sources = rowsByField(table, places).map((row) => ({ ...row, ...firstRemarks(row), isSkipped: false }));
+  const sources = rowsByField(table, places).map((row) => Object.assign(row, firstRemarks(row), { isSkipped: false }));
   doubtTotal(sources.at(-1));
   format.translate?.(sources);
   if (format.name === null) nameOptionsAfterColumns(sources, table.header, places);
