@@ -63,7 +63,7 @@ test('a blocked sale shows what is short, can correct the count and sell, and le
 
   await tab(page, 'Home').click();
   await button(page, 'Recount 1 item').click();
-  await tile(page, 'MUG').click();
+  await page.getByRole('button', { name: /^MUG MUG/ }).click();
   await field(page, 'How many are on the shelf').fill('3');
   await button(page, 'Save').click();
   await expect(shown(page, 'Nothing to recount')).toBeVisible();
