@@ -88,8 +88,9 @@ describe('a backup', () => {
     const archive = path.join(settings.DATA_DIR, 'bad.tar.gz');
     await writeFile(path.join(settings.DATA_DIR, 'note'), 'Hello');
     const foreign = await create({ gzip: true, cwd: settings.DATA_DIR }, ['note']).concat();
-    const middle = whole.length >> 1;
-    for (const bytes of [whole.subarray(0, -9), whole.with(middle, whole[middle] ^ 1), foreign, 'Hello', '']) {
+    // One flipped bit can unpack to the very same bytes, so a whole stretch is overwritten.
+    const changed = Buffer.from(whole).fill(0xff, whole.length >> 1, (whole.length >> 1) + 64);
+    for (const bytes of [whole.subarray(0, -9), changed, foreign, 'Hello', '']) {
       await writeFile(archive, bytes);
       await expect(restore(settings, archive, true)).rejects.toThrow(/not a whole Retail Merchant backup/);
     }
