@@ -91,7 +91,7 @@ const allItems = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap((p
 
 /** A list that is fetched a page at a time, in the shape that `PagedList` takes. */
 export function useList<Name extends ListName>(name: Name, input: Input<Name>, options: QueryOptions = {}) {
-  const { data, error, isFetching, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...useQueryOptions(name, input, options, 'pages'),
     queryFn: ({ signal, pageParam }) =>
       callServer(name, { ...input, cursor: pageParam } as Request<Name>, { signal }) as Promise<Page<ItemOf<Name>>>,
@@ -99,6 +99,9 @@ export function useList<Name extends ListName>(name: Name, input: Input<Name>, o
     getNextPageParam: (page: Page<ItemOf<Name>>) => page.nextCursor,
     select: allItems<ItemOf<Name>>,
   });
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = query;
+  // Only a Retry button shows it, and reading it makes every refetch draw the screen twice.
+  const isFetching = !!error && query.isFetching;
   const loadMore = () => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
   return { data, error, isFetching, refetch, loadMore, isLoadingMore: isFetchingNextPage };
 }

@@ -6,9 +6,17 @@ const TICK_MS = 10_000;
 
 const lastTick = () => Math.floor(Date.now() / TICK_MS) * TICK_MS;
 
+// One timer for all, so that a list's rows are drawn again together.
+const watchers = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
 function onTick(redraw: () => void) {
-  const timer = setInterval(redraw, TICK_MS);
-  return () => clearInterval(timer);
+  if (watchers.size === 0) timer = setInterval(() => watchers.forEach((watcher) => watcher()), TICK_MS);
+  watchers.add(redraw);
+  return () => {
+    watchers.delete(redraw);
+    if (watchers.size === 0) clearInterval(timer);
+  };
 }
 
 /** For words that change as time passes. Reading `Date.now()` while drawing would leave them as they first were. */

@@ -1,14 +1,15 @@
-import { CommandQueue, DeviceCatalog, stockAfter, type QueueableName, type QueueEntry } from '@retail-merchant/client';
+import { CommandQueue, DeviceCatalog, type QueueableName, type QueueEntry } from '@retail-merchant/client';
 import type { Input } from '@retail-merchant/core';
 import { can } from '@retail-merchant/core/access';
 import type { Membership } from '@retail-merchant/core/stores';
 import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
-import { create } from 'zustand';
+import { create, createStore, useStore } from 'zustand';
 import { newId } from '@/device/ids';
 import { deviceStorage } from '@/device/storage';
 import { otherTabs } from '@/device/tabs';
 import { onRefresh, queryClient } from './cache';
 import { callServer, useIsOnline } from './calls';
+import { afterQueued, viewOf, type CatalogView } from './catalog-view';
 import { useSession } from './session';
 
 /** How long a person is kept waiting for the server before a command is left to the queue. */
@@ -19,8 +20,6 @@ const CATALOG_KEEPERS = ['orders', 'stock'] as const;
 
 function openDevice(storeId: string, user: { userId: string; memberName: string }, keepsCatalog: boolean) {
   const useEntries = create<QueueEntry[]>(() => []);
-  /** Counts the catalog's changes, for what is drawn from it. */
-  const useCatalogVersion = create<{ version: number; failure: Error | null }>(() => ({ version: 0, failure: null }));
   const isOpen = () =>
     useSession.getState().storeId === storeId && useSession.getState().account?.userId === user.userId;
   // A call takes the session as it is at that moment, which must still be this one.
@@ -41,8 +40,9 @@ function openDevice(storeId: string, user: { userId: string; memberName: string 
       otherTabs.tell();
     },
   });
-  const redraw = (failure: Error | null = null) =>
-    useCatalogVersion.setState(({ version }) => ({ version: version + 1, failure }));
+  const view = createStore(() => viewOf(catalog, [], null));
+  const redraw = (failure: Error | null = null) => view.setState(viewOf(catalog, useEntries.getState(), failure));
+  useEntries.subscribe(() => redraw(view.getState().failure));
   const waiting = () =>
     useEntries.getState().filter(({ state, userId }) => state === 'waiting' && userId === user.userId);
   const reread = () => queue.entries().then((entries) => useEntries.setState(entries, true), redraw);
@@ -67,7 +67,7 @@ function openDevice(storeId: string, user: { userId: string; memberName: string 
     }
   }
 
-  return { user, queue, catalog, sync, reread, waiting, useEntries, useCatalogVersion };
+  return { user, queue, catalog: view, sync, reread, waiting, useEntries };
 }
 
 export const CurrentDevice = createContext<ReturnType<typeof openDevice> | undefined>(undefined);
@@ -110,39 +110,14 @@ export function useUnsent(): QueueEntry[] {
 export const useWaitingFor = (id: string) =>
   useUnsent().filter(({ state, input }) => state === 'waiting' && 'id' in input && input.id === id);
 
-/** The same object where nothing is queued for it, so that what shows it is not drawn again. */
-function afterQueued<Variant extends { id: string; stock: number }>(
-  entries: readonly QueueEntry[],
-  variant: Variant,
-): Variant {
-  const stock = stockAfter(entries, variant);
-  return stock === variant.stock ? variant : { ...variant, stock };
-}
-
 /** Takes what is still queued off a variant that came from the server. */
 export function useQueuedStock() {
   const waiting = useUnsent().filter(({ state }) => state === 'waiting');
   return <Variant extends { id: string; stock: number }>(variant: Variant) => afterQueued(waiting, variant);
 }
 
-/** The device's own catalog, with stock as it will be once the queue is through. */
-export function useDeviceCatalog() {
-  const { catalog, sync, useEntries, useCatalogVersion } = useDevice();
-  const [entries, { version, failure }] = [useEntries(), useCatalogVersion()];
-  return useMemo(() => {
-    const pending = entries.filter(({ state }) => state !== 'refused');
-    return {
-      version,
-      failure,
-      sync,
-      isComplete: catalog.isComplete,
-      get: (id: string) => [catalog.get(id)].map((variant) => variant && afterQueued(pending, variant))[0],
-      search: (typed: string, limit: number) =>
-        catalog.search(typed, limit).map((variant) => afterQueued(pending, variant)),
-      lookUp: (code: string) => catalog.lookUp(code).map((variant) => afterQueued(pending, variant)),
-    };
-  }, [catalog, sync, entries, version, failure]);
-}
+/** A sale changes the catalog several times on its way, so a screen picks out no more than it shows. */
+export const useDeviceCatalog = <Picked>(pick: (catalog: CatalogView) => Picked) => useStore(useDevice().catalog, pick);
 
 /** Like `useCommand`, but saved on the device first. `run` resolves to undefined where it is left to be sent later. */
 export function useQueuedCommand<Name extends QueueableName>(name: Name) {

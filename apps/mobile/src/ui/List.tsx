@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
+import { Platform, ScrollView } from 'react-native';
 import { Loaded, Loading, type Loadable } from './states';
 
 interface ListProps<Item> {
@@ -43,6 +43,25 @@ export function List<Item>({
       // New rows arrive at the top, and should be seen arriving.
       maintainVisibleContentPosition={{ disabled: true }}
     />
+  );
+}
+
+const SHORT_ROWS = 20;
+
+/** For lists that are short as a rule, such as a cart. Measuring which rows are in view costs more than drawing a few. */
+export function ShortList<Item>(
+  props: Pick<ListProps<Item>, 'keyOf' | 'row' | 'header' | 'footer'> & { items: readonly Item[] },
+) {
+  const { items, keyOf, row, header, footer } = props;
+  if (items.length > SHORT_ROWS) return <List {...props} />;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode={KEYBOARD_DISMISS}>
+      {header}
+      {items.map((item) => (
+        <Fragment key={keyOf(item)}>{row(item)}</Fragment>
+      ))}
+      {footer}
+    </ScrollView>
   );
 }
 

@@ -4,7 +4,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { startTransition, useMemo, useState } from 'react';
-import { useDeviceCatalog, useIsOnline } from '@/data';
+import { useDevice, useDeviceCatalog, useIsOnline } from '@/data';
 import { buzz } from '@/device/buzz';
 import { KeyboardScanner } from '@/device/KeyboardScanner';
 import { ask, BandContent, Column, Empty, IconButton, Row, SearchField, toast, toastFailure } from '@/ui';
@@ -31,18 +31,24 @@ export function useVariantFinder({ listsAll = true, onScanned }: FinderOptions) 
   const [isScanning, setScanning] = useState(false);
   const isFocused = useIsFocused();
   const isSearching = search.trim() !== '';
-  const catalog = useDeviceCatalog();
+  const device = useDevice();
+  const catalog = useDeviceCatalog((view) => (isSearching || listsAll ? view : undefined));
   const [limit, setLimit] = useState(RESULTS_PER_PAGE);
   const found = useMemo(
-    () => (catalog.isComplete && (isSearching || listsAll) ? catalog.search(search, limit) : undefined),
-    [catalog, search, isSearching, listsAll, limit],
+    () => (catalog?.isComplete ? catalog.search(search, limit) : undefined),
+    [catalog, search, limit],
   );
+
+  async function lookUp(code: string) {
+    const { isComplete, lookUp: known } = device.catalog.getState();
+    // A product that was added a moment ago may not have arrived yet.
+    if (!isComplete || (known(code).length === 0 && useIsOnline.getState())) await device.sync();
+    return device.catalog.getState().lookUp(code);
+  }
 
   async function take(code: string, onUnknown: () => void) {
     try {
-      // A product that was added a moment ago may not have arrived yet.
-      if (!catalog.isComplete || (catalog.lookUp(code).length === 0 && useIsOnline.getState())) await catalog.sync();
-      const matches = catalog.lookUp(code);
+      const matches = await lookUp(code);
       if (matches.length === 0) return onUnknown();
       const variant = await whichOf(matches);
       if (!variant) return;
@@ -95,9 +101,9 @@ export function useVariantFinder({ listsAll = true, onScanned }: FinderOptions) 
     camera: isScanning && <ScanPanel onScan={scan} />,
     results: {
       data: found,
-      error: catalog.failure,
+      error: catalog?.failure ?? null,
       isFetching: false,
-      refetch: catalog.sync,
+      refetch: device.sync,
       loadMore: () => void (found?.length === limit && setLimit(limit + RESULTS_PER_PAGE)),
       isLoadingMore: false,
     },

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useAnswer, useCan, useFormat, useIsOnline, useWaitingFor } from '@/data';
-import { Column, Figure, IconButton, List, ListRow, Loaded, Notice, Pill, Row, Screen, Text } from '@/ui';
+import { Column, Figure, IconButton, ListRow, Loaded, Notice, Pill, Row, Screen, ShortList, Text } from '@/ui';
 import { MessageCustomerButton, OrderUpdates } from '../chat';
 import { ContactRows } from '../customers';
 import { OrderDeliveries } from '../deliveries';
@@ -48,7 +48,7 @@ export function OrderScreen({ id }: { id: string }) {
     >
       <Loaded from={answer}>
         {(loaded) => (
-          <List
+          <ShortList
             items={loaded.lines}
             keyOf={(line) => line.variantId}
             header={<Summary order={loaded} />}

@@ -8,7 +8,7 @@ import {
   isRefusal,
   requireUnlock,
   useCommand,
-  useDeviceCatalog,
+  useDevice,
   useFormat,
   useIsOnline,
   useMembership,
@@ -45,7 +45,7 @@ export function useSale() {
   const price = usePricing();
   const { money } = useFormat();
   const { store, member } = useMembership();
-  const catalog = useDeviceCatalog();
+  const { catalog } = useDevice();
   const [queued, direct] = [useQueuedCommand('orders.recordSale'), useCommand('orders.recordSale')];
   const swap = useCommand('returns.exchange');
   // Kept until the sale is known to be in, so that no retry, by whatever tender, can make a second one.
@@ -55,7 +55,7 @@ export function useSale() {
 
   const shortOnDevice = ({ cart }: Sale): ShortVariant[] =>
     cart.flatMap(({ variant, qty }) => {
-      const { id, sku, stock, tracked } = catalog.get(variant.id) ?? variant;
+      const { id, sku, stock, tracked } = catalog.getState().get(variant.id) ?? variant;
       return tracked && qty > stock
         ? { variantId: id, sku, name: variantName(variant), wanted: qty, available: stock }
         : [];

@@ -36,12 +36,11 @@ function OpenStore() {
   useLiveUpdates();
   useForgetOnRoleChange();
   const device = useOpenDevice(useMembership());
-  // The till must have its offers even if it is first opened with no connection.
-  useAnswer('promotions.forTill', {}, { enabled: useCan()('orders') });
   return (
     <CurrentDevice value={device}>
       <ScreenExtras value={EXTRAS}>
         <LiveAlerts />
+        <KeptOffers />
         <Row grow align="stretch">
           {useIsWide() && <StoreSideBar />}
           <Column grow role="main">
@@ -51,6 +50,12 @@ function OpenStore() {
       </ScreenExtras>
     </CurrentDevice>
   );
+}
+
+/** The till must have its offers even if it is first opened with no connection. */
+function KeptOffers() {
+  useAnswer('promotions.forTill', {}, { enabled: useCan()('orders') });
+  return null;
 }
 
 function StoreSideBar() {

@@ -12,7 +12,7 @@ const VIEWS = [
 
 export function StockScreen({ id }: { id: string }) {
   const found = useAnswer('variants.get', { ids: [id] });
-  const [onDevice, afterQueued] = [useDeviceCatalog().get(id), useQueuedStock()];
+  const [onDevice, afterQueued] = [useDeviceCatalog(({ get }) => get(id)), useQueuedStock()];
   // One that is off sale is not on the device.
   const variant = onDevice ?? found.data?.items.map(afterQueued)[0];
   if (variant) return <VariantStock variant={variant} />;

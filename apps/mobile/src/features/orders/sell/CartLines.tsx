@@ -2,7 +2,7 @@ import { lineQuantity, type CartLine } from '@retail-merchant/core/orders';
 import { variantName } from '@retail-merchant/core/stock';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useFormat } from '@/data';
-import { Button, Column, confirm, Empty, Halves, List, ListRow, Stepper, toastFailure } from '@/ui';
+import { Button, Column, confirm, Empty, Halves, ListRow, ShortList, Stepper, toastFailure } from '@/ui';
 import { useScannerAwareField } from '../../scanning';
 import { addToCart, clearCart, setQuantity, useCart } from './cart';
 import { park } from './parked';
@@ -18,7 +18,7 @@ export function CartLines({ onScan }: { onScan(code: string): void }) {
       <Empty icon={ShoppingBasket} title="The cart is empty" hint="Tap an item, search for it, or scan its label." />
     );
   return (
-    <List
+    <ShortList
       // Newest first, so the line that was just scanned is in sight.
       items={[...cart].reverse()}
       keyOf={({ variant }) => variant.id}

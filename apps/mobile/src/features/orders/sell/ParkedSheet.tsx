@@ -1,6 +1,6 @@
 import { variantName } from '@retail-merchant/core/stock';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCan, useClock, useDeviceCatalog, useFormat } from '@/data';
+import { useCan, useClock, useDevice, useFormat } from '@/data';
 import { Column, IconButton, ListRow, Row, Section, Sheet, toastFailure } from '@/ui';
 import { usePricing } from '../usePricing';
 import { followPrices, useExtras } from './cart';
@@ -8,13 +8,13 @@ import { discardParked, resume, useParked, type Parked } from './parked';
 
 export function ParkedSheet({ onClose }: { onClose(): void }) {
   const [{ money }, { age }] = [useFormat(), useClock()];
-  const [can, catalog, price] = [useCan(), useDeviceCatalog(), usePricing()];
+  const [can, { catalog }, price] = [useCan(), useDevice(), usePricing()];
   const all = useParked();
 
   async function pickUp(parked: Parked) {
     onClose();
     await resume(parked);
-    followPrices(catalog.get);
+    followPrices(catalog.getState().get);
     // Someone with more rights may have parked it.
     if (!can('promotions')) useExtras.setState({ discount: undefined });
   }

@@ -1,30 +1,12 @@
 import { sumOf } from '@retail-merchant/core/collections';
-import { quantityIn } from '@retail-merchant/core/orders';
-import { type ListedVariant } from '@retail-merchant/core/stock';
-import { router } from 'expo-router';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { memo, useEffect, useState } from 'react';
-import { useCan, useDeviceCatalog, useFormat, useList } from '@/data';
-import {
-  Beneath,
-  Button,
-  Column,
-  Cover,
-  Empty,
-  Footer,
-  Grid,
-  Row,
-  Screen,
-  Tabs,
-  Text,
-  Tile,
-  useIsWide,
-  WithSidePane,
-} from '@/ui';
-import { NoMatch, ProductPicture, StockNote, useVariantFinder } from '../../catalog';
+import { useEffect, useState } from 'react';
+import { useDevice, useList } from '@/data';
+import { Beneath, Column, Cover, Footer, Screen, Tabs, useIsWide, WithSidePane } from '@/ui';
+import { NoMatch, useVariantFinder } from '../../catalog';
 import { addToCart, followPrices, useCart } from './cart';
 import { CartLines } from './CartLines';
 import { Checkout } from './Checkout';
+import { BestSellers, ItemGrid } from './ItemGrid';
 import { SaleExtras } from './SaleExtras';
 
 type PhoneView = 'items' | 'cart';
@@ -32,29 +14,28 @@ type PhoneView = 'items' | 'cart';
 export function SellScreen() {
   const isWide = useIsWide();
   const [view, setView] = useState<PhoneView>('items');
-  const catalog = useDeviceCatalog();
+  const { catalog } = useDevice();
   const bestSellers = useList('variants.bestSellers', {});
-  useEffect(() => followPrices(catalog.get), [catalog]);
+  useEffect(() => {
+    followPrices(catalog.getState().get);
+    return catalog.subscribe(({ get }) => followPrices(get));
+  }, [catalog]);
+  const hasBestSellers = !!bestSellers.data?.length;
   const finder = useVariantFinder({
-    listsAll: !bestSellers.data?.length,
+    listsAll: !hasBestSellers,
     onScanned(variant) {
       addToCart(variant);
       setView('cart');
     },
   });
-  // The server ranks them. Their prices and stock are the device's own.
-  const ranked = catalog.isComplete ? bestSellers.data?.flatMap(({ id }) => catalog.get(id) ?? []) : bestSellers.data;
   const shown = isWide || finder.isSearching ? 'items' : view;
 
-  const items = (
-    <Grid
-      key={String(finder.isSearching)}
-      from={finder.isSearching || !bestSellers.data?.length ? finder.results : { ...bestSellers, data: ranked }}
-      keyOf={(variant) => variant.id}
-      tile={(variant) => <ItemTile variant={variant} />}
-      empty={finder.isSearching ? <NoMatch /> : <NothingToSell />}
-    />
-  );
+  const items =
+    hasBestSellers && !finder.isSearching ? (
+      <BestSellers ranked={bestSellers} />
+    ) : (
+      <ItemGrid key={String(finder.isSearching)} from={finder.results} empty={finder.isSearching && <NoMatch />} />
+    );
   const cart = (
     <>
       <SaleExtras />
@@ -109,40 +90,4 @@ function ViewTabs(props: { value: PhoneView; onChange(view: PhoneView): void }) 
     { value: 'cart', label: units > 0 ? `Cart (${units})` : 'Cart' },
   ] as const;
   return <Tabs label="Sale" choices={choices} {...props} />;
-}
-
-const ItemTile = memo(function ItemTile({ variant }: { variant: ListedVariant }) {
-  const price = useFormat().money(variant.priceCents);
-  const inCart = useCart((cart) => quantityIn(cart, variant.id));
-  return (
-    <Tile picked={inCart} onPress={() => addToCart(variant)}>
-      <Row gap={2} align="flex-start">
-        <ProductPicture name={variant.productName} photoId={variant.photoId} />
-        <Column grow>
-          <Text type="label" numberOfLines={2}>
-            {variant.productName}
-          </Text>
-          {variant.optionValues.length > 0 && (
-            <Text type="caption" ink="muted" numberOfLines={2}>
-              {variant.optionValues.join(' / ')}
-            </Text>
-          )}
-        </Column>
-      </Row>
-      <Row justify="space-between" gap={1} wrap>
-        <Text type="strong" figure>
-          {price}
-        </Text>
-        {variant.tracked && <StockNote level={variant} />}
-      </Row>
-    </Tile>
-  );
-});
-
-function NothingToSell() {
-  return (
-    <Empty icon={ShoppingBasket} title="Nothing to sell yet" hint="Your products will be here, best sellers first.">
-      {useCan()('catalog') && <Button label="Add product" onPress={() => router.push('/product/new')} />}
-    </Empty>
-  );
 }
