@@ -1,6 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { chunksOf } from '@retail-merchant/core/collections';
 import { amountAsText } from '@retail-merchant/core/money';
 import Papa from 'papaparse';
+import { mapInTurns } from './turns';
 
 export type Cell = string | number | null;
 
@@ -21,14 +22,10 @@ export const csvLines = (rows: Rows) =>
 /** With a byte order mark, without which Excel misreads accents. */
 export const toCsv = (rows: Rows) => `\uFEFF${csvLines(rows)}`;
 
-const ROWS_PER_TURN = 1000;
+const ROWS_PER_CHUNK = 1000;
 
 /** Lets other calls in while a long table is written. */
 export async function csvAnswer(name: string, rows: Rows) {
-  let csv = toCsv(rows.slice(0, ROWS_PER_TURN));
-  for (let start = ROWS_PER_TURN; start < rows.length; start += ROWS_PER_TURN) {
-    await nextTurn();
-    csv += csvLines(rows.slice(start, start + ROWS_PER_TURN));
-  }
+  const csv = toCsv([]) + (await mapInTurns(chunksOf(rows, ROWS_PER_CHUNK), csvLines)).join('');
   return { fileName: `${name}.csv`, csv };
 }

@@ -19,6 +19,7 @@ export {
 } from './pipeline/feature';
 export { StartError, type Settings } from './settings';
 export { csvAnswer, csvLines, money, toCsv, yesNo, type Cell } from './csv';
+export { mapInTurns } from './turns';
 export { workerPool, type Refused } from './workers';
 export type { FileStore } from './files/file-store';
 export type { Mailer } from './mail';

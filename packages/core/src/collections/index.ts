@@ -32,3 +32,7 @@ export function memoize<Key, Value>(make: (key: Key) => Value): (key: Key) => Va
     return made.get(key) as Value;
   };
 }
+
+export function chunksOf<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, at) => items.slice(at * size, (at + 1) * size));
+}

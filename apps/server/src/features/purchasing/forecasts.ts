@@ -1,4 +1,4 @@
-import { groupBy } from '@retail-merchant/core/collections';
+import { chunksOf, groupBy } from '@retail-merchant/core/collections';
 import {
   forecastOf,
   HISTORY_DAYS,
@@ -90,8 +90,8 @@ export const workOutForecasts = job('suggestions.forecast', async ({ inStore, tr
   const dayEnds = Array.from({ length: HISTORY_DAYS }, (_, day) => midnight(context, day + 1 - HISTORY_DAYS));
   const shop = newShopHistory();
   const steps: { variantId: string; history: History }[][] = [];
-  for (let start = 0; start < onSale.length; start += VARIANTS_PER_STEP) {
-    const ids = onSale.slice(start, start + VARIANTS_PER_STEP).map(({ variantId }) => variantId);
+  for (const step of chunksOf(onSale, VARIANTS_PER_STEP)) {
+    const ids = step.map(({ variantId }) => variantId);
     const movements = groupBy(await movementsOf(context, ids, since), (movement) => movement.variantId);
     steps.push(ids.map((variantId) => ({ variantId, history: learn(movements.get(variantId) ?? [], dayEnds, shop) })));
   }

@@ -1,7 +1,7 @@
 import { EVERY_ROW } from '@retail-merchant/core';
 import type { Headline, Margin, SalesReport, SalesTable } from '@retail-merchant/core/reports';
 import { localDate } from '@retail-merchant/core/time';
-import { csvAnswer, handle, money, type Cell, type Feature } from '../../platform/index';
+import { csvAnswer, handle, mapInTurns, money, type Cell, type Feature } from '../../platform/index';
 import { productFigures } from './product';
 import { salesFigures } from './sales';
 import { stockFigures, unsoldVariants } from './stock';
@@ -67,7 +67,7 @@ export const spreadsheets: Feature = [
     const variants = await rankVariants(context, period, rankBy);
     return csvAnswer(name, [
       ['SKU', 'Name', 'Units', 'Revenue'],
-      ...variants.map((row) => [row.sku, row.name, row.units, amount(row.revenueCents)]),
+      ...(await mapInTurns(variants, (row) => [row.sku, row.name, row.units, amount(row.revenueCents)])),
     ]);
   }),
 
@@ -111,13 +111,13 @@ export const spreadsheets: Feature = [
     const { items } = await unsoldVariants(context, idleDays, EVERY_ROW);
     return csvAnswer(name, [
       ['SKU', 'Name', 'Stock', 'At selling prices', 'Last sold'],
-      ...items.map((row) => [
+      ...(await mapInTurns(items, (row) => [
         row.sku,
         row.name,
         row.stock,
         amount(row.retailCents),
         row.lastSoldAt && localDate(row.lastSoldAt, timezone),
-      ]),
+      ])),
     ]);
   }),
 ];

@@ -4,7 +4,7 @@ import type { StockReport, UnsoldVariant } from '@retail-merchant/core/reports';
 import { variantName } from '@retail-merchant/core/stock';
 import { addMilliseconds, DAY_MS } from '@retail-merchant/core/time';
 import { sql } from 'kysely';
-import { fromJson, handle, paginate, startingFrom, type StoreReading } from '../../platform/index';
+import { fromJson, handle, mapInTurns, paginate, startingFrom, type StoreReading } from '../../platform/index';
 
 /** In floating point, which is exact for any real shop, where whole numbers could overflow and fail. */
 const stockTimes = (column: string) => sql<number>`cast(l.stock as double precision) * ${sql.ref(column)}`;
@@ -79,7 +79,7 @@ export async function unsoldVariants(
   const page = await paginate(unsold, input, { by: { 'u.rank': 'integer', 'u.variantId': 'text' }, descending: true });
   return {
     ...page,
-    items: page.items.map(({ rank: _, name, optionValues, priceCents, ...row }) => ({
+    items: await mapInTurns(page.items, ({ rank: _, name, optionValues, priceCents, ...row }) => ({
       ...row,
       name: variantName({ productName: name, optionValues: fromJson(optionValues) }),
       retailCents: row.stock * priceCents,

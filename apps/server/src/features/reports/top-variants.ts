@@ -2,7 +2,7 @@ import { sumOf } from '@retail-merchant/core/collections';
 import type { Ranking, VariantSales } from '@retail-merchant/core/reports';
 import { variantName } from '@retail-merchant/core/stock';
 import { addDays, datesOf, lengthOf, monthOf, type Period } from '@retail-merchant/core/time';
-import { fromJson, type StoreReading } from '../../platform/index';
+import { fromJson, mapInTurns, type StoreReading } from '../../platform/index';
 
 const TOP = 10;
 /** How many of each month's leaders to try as candidates, before reading everything. */
@@ -56,7 +56,7 @@ export async function rankVariants(
     .orderBy('v.sku')
     .$if(limit !== undefined, (all) => all.limit(limit ?? 0))
     .execute();
-  return ranked.map(({ optionValues, name, ...row }) => ({
+  return mapInTurns(ranked, ({ optionValues, name, ...row }) => ({
     name: variantName({ productName: name, optionValues: fromJson(optionValues) }),
     ...row,
   }));

@@ -10,6 +10,7 @@ import {
   type CompiledQuery,
   type QueryResult,
 } from 'kysely';
+import { mapInTurns } from '../turns';
 import { workerPool } from '../workers';
 import { inListValues, kyselyOver, type Engine, type Hearer } from './engine';
 import { planForLargeStores } from './sqlite-plans';
@@ -68,14 +69,17 @@ export function openSqlite(file: string): Engine {
   // Savepoints keep their undo pages in a temporary journal, which durability does not depend on.
   writing.pragma('temp_store = MEMORY');
   const reading = new Sqlite(file, { readonly: true });
-  const threads = workerPool<Statement, QueryResult<unknown>>(import.meta.url, 'sqlite-reader', { workerData: file });
+  const threads = workerPool<Statement, string[]>(import.meta.url, 'sqlite-reader', { workerData: file });
 
   const writer = kyselyOn(statementsOn(writing));
   let hearer: Hearer | undefined;
   return {
     name: 'sqlite',
     reader: kyselyOn(statementsOn(reading)),
-    longReader: kyselyOn(({ sql, parameters }) => threads.run({ sql, parameters })),
+    longReader: kyselyOn(async ({ sql, parameters }) => {
+      const chunks = await threads.run({ sql, parameters });
+      return { rows: (await mapInTurns(chunks, (json) => JSON.parse(json) as unknown[])).flat() };
+    }),
     laneOf: () => 'the one writer',
     beginSql: () => 'begin immediate',
     // The one writer holds every lock.

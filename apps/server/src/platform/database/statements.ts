@@ -1,3 +1,4 @@
+import { chunksOf } from '@retail-merchant/core/collections';
 import { sql, type Insertable, type SqlBool } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { prepared } from './prepared';
@@ -14,8 +15,7 @@ const templates = new LRUCache<string, (db: Db, values: unknown[]) => Promise<un
 /** Every sale makes several of these, so each shape of statement is built once. All rows must have the same columns. */
 async function insertAll(db: Db, table: keyof Tables, rows: readonly object[], onConflict = '') {
   const columns = Object.keys(rows[0] ?? {});
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const chunk = rows.slice(start, start + ROWS_PER_STATEMENT) as Record<string, unknown>[];
+  for (const chunk of chunksOf(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
     const shape = `${table} ${chunk.length} ${columns.join()} ${onConflict}`;
     const insert = templates.get(shape) ?? insertOf(table, columns, chunk.length, onConflict);
     templates.set(shape, insert);

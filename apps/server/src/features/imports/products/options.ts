@@ -1,6 +1,6 @@
 import { LIMITS } from '@retail-merchant/core';
 import { MAX_TEXT_LENGTH, optionsKey, productFields } from '@retail-merchant/core/catalog';
-import { groupBy } from '@retail-merchant/core/collections';
+import { chunksOf, groupBy } from '@retail-merchant/core/collections';
 import { countOf, fold } from '@retail-merchant/core/text';
 import { cut, passes, unguardText } from '../files/cells';
 import type { FileRow } from './file-product';
@@ -100,9 +100,7 @@ export function mendOptions(siblings: Sibling[]): Variants[] {
 
   return layers.flatMap((layer) => {
     const products: Variants[] = [];
-    for (let start = 0; start < layer.length; start += LIMITS.variantsPerProduct) {
-      products.push({ optionNames, rows: layer.slice(start, start + LIMITS.variantsPerProduct) });
-    }
+    for (const rows of chunksOf(layer, LIMITS.variantsPerProduct)) products.push({ optionNames, rows });
     for (const { notes } of layer.slice(LIMITS.variantsPerProduct)) {
       notes.push(
         `A product holds ${LIMITS.variantsPerProduct} variants, so this one goes in another of the same name.`,
