@@ -98,6 +98,19 @@ test('scan, type 3, scan again, type 5: the line reads 3, 4, 5, and the barcode 
   expect((await shop.call('home.summary', {})).orders.completed).toBe(0);
 });
 
+test('a cart that grows long keeps its newest line in sight, and sells whole', async ({ page, shop }) => {
+  const skus = Array.from({ length: 23 }, (_, at) => `ITEM-${1000 + at}`);
+  for (const sku of skus) await shop.addItem(sku);
+  await openAs(page, shop, '/sell');
+  await expect(tile(page, skus[0])).toBeVisible();
+  for (const sku of skus) {
+    await scanWithKeyboard(page, sku);
+    await expect(field(page, `Quantity of ${sku}`)).toBeInViewport();
+  }
+  await button(page, 'Cash').click();
+  await expect(shown(page, 'Sold for $230.00 · Order #1')).toBeVisible();
+});
+
 test('a shared barcode asks which variant, and an unknown one says so', async ({ page, shop }) => {
   await shop.addItem('MUG', { barcode: EAN });
   await shop.addItem('CUP', { barcode: EAN });
