@@ -2,30 +2,35 @@ import { quantityIn } from '@retail-merchant/core/orders';
 import type { ListedVariant } from '@retail-merchant/core/stock';
 import { router } from 'expo-router';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useCan, useDeviceCatalog, useFormat } from '@/data';
 import { Button, Column, Empty, Grid, Row, Text, Tile, type Paged } from '@/ui';
-import { ProductPicture, StockNote } from '../../catalog';
+import { NoMatch, ProductPicture, StockNote } from '../../catalog';
 import { addToCart, useCart } from './cart';
 
-export function ItemGrid({ from, empty }: { from: Paged<ListedVariant>; empty?: ReactElement | false }) {
-  return (
-    <Grid
-      from={from}
-      keyOf={(variant) => variant.id}
-      tile={(variant) => <ItemTile variant={variant} />}
-      empty={empty || <NothingToSell />}
-    />
-  );
+interface ItemGridProps {
+  found: Paged<ListedVariant>;
+  /** Shown in place of `found`, in the same grid, so that a tap is not lost as they arrive. */
+  bestSellers: Paged<ListedVariant> | undefined;
+  isSearching: boolean;
 }
 
-/** The server ranks them. Their prices and stock are the device's own. */
-export function BestSellers({ ranked }: { ranked: Paged<ListedVariant> }) {
+export function ItemGrid({ found, bestSellers, isSearching }: ItemGridProps) {
+  // The server ranks them. Their prices and stock are the device's own.
+  const ranked = bestSellers?.data;
   const data = useDeviceCatalog(
-    useShallow(({ isComplete, get }) => (isComplete ? ranked.data?.flatMap(({ id }) => get(id) ?? []) : ranked.data)),
+    useShallow(({ isComplete, get }) => (isComplete ? ranked?.flatMap(({ id }) => get(id) ?? []) : ranked)),
   );
-  return <ItemGrid from={{ ...ranked, data }} />;
+  return (
+    <Grid
+      key={String(isSearching)}
+      from={bestSellers ? { ...bestSellers, data } : found}
+      keyOf={(variant) => variant.id}
+      tile={(variant) => <ItemTile variant={variant} />}
+      empty={isSearching ? <NoMatch /> : <NothingToSell />}
+    />
+  );
 }
 
 const ItemTile = memo(function ItemTile({ variant }: { variant: ListedVariant }) {

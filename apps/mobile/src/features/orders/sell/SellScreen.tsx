@@ -2,11 +2,11 @@ import { sumOf } from '@retail-merchant/core/collections';
 import { useEffect, useState } from 'react';
 import { useDevice, useList } from '@/data';
 import { Beneath, Column, Cover, Footer, Screen, Tabs, useIsWide, WithSidePane } from '@/ui';
-import { NoMatch, useVariantFinder } from '../../catalog';
+import { useVariantFinder } from '../../catalog';
 import { addToCart, followPrices, useCart } from './cart';
 import { CartLines } from './CartLines';
 import { Checkout } from './Checkout';
-import { BestSellers, ItemGrid } from './ItemGrid';
+import { ItemGrid } from './ItemGrid';
 import { SaleExtras } from './SaleExtras';
 
 type PhoneView = 'items' | 'cart';
@@ -30,12 +30,13 @@ export function SellScreen() {
   });
   const shown = isWide || finder.isSearching ? 'items' : view;
 
-  const items =
-    hasBestSellers && !finder.isSearching ? (
-      <BestSellers ranked={bestSellers} />
-    ) : (
-      <ItemGrid key={String(finder.isSearching)} from={finder.results} empty={finder.isSearching && <NoMatch />} />
-    );
+  const items = (
+    <ItemGrid
+      found={finder.results}
+      bestSellers={hasBestSellers && !finder.isSearching ? bestSellers : undefined}
+      isSearching={finder.isSearching}
+    />
+  );
   const cart = (
     <>
       <SaleExtras />
